@@ -23,3 +23,9 @@ export function errorText(error: unknown, t: Translate): string {
   const key = `error.${error.code}`;
   return error.message || t(isMessageKey(key) ? key : 'error.unexpected');
 }
+
+/** The server considered the request and said no, so sending it again would not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError) || error.code === 'bad_reply') return false;
+  return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
+}

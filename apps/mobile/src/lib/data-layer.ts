@@ -1,17 +1,63 @@
+import { authRoutes } from '@after-sales/contract';
 import { onReconnect, probeServer } from '@/stores/connection.store';
-import { useSessionStore } from '@/stores/session.store';
+import { updateAccount, useSessionStore } from '@/stores/session.store';
+import { closeOtherWorkspace, openWorkspace, useWorkspaceStore } from '@/stores/workspace.store';
+import { api } from './api';
 import { watchForeground, watchNetwork } from './network';
+import { tidyUp } from './offline/tidy-up';
+import type { Workspace } from './offline/workspace';
 import { queryClient, refreshQueries } from './query-client';
+
+const SYNC_INTERVAL_MS = 60_000;
+
+const ignore = (): void => undefined;
+
+/** Sends what is waiting and brings the device's copies up to date. */
+export async function syncNow(): Promise<void> {
+  const workspace = await openWorkspace().catch(ignore);
+  await workspace?.sender.send();
+  await workspace?.refresh();
+}
+
+function catchUp(): void {
+  if (!useSessionStore.getState().session) return;
+  api(authRoutes.account).then(updateAccount).catch(ignore);
+  void syncNow();
+}
+
+function catchUpOnScreen(): void {
+  void refreshQueries();
+  catchUp();
+}
+
+function followQueue({ data, files, sender }: Workspace, afterSending: () => void): void {
+  tidyUp(data, files).catch(ignore);
+  sender.status.subscribe(({ sending, failure }, before) => {
+    if (before.sending && !sending && !failure) afterSending();
+  });
+}
 
 /** Starts everything that runs behind the screens, and returns what stops it. */
 export function startDataLayer(): () => void {
+  const timer = setInterval(() => void syncNow(), SYNC_INTERVAL_MS);
   const stops = [
-    watchNetwork(() => void probeServer()),
-    watchForeground(() => void refreshQueries()),
-    onReconnect(() => void refreshQueries()),
-    useSessionStore.subscribe(({ session }, before) => {
-      if (before.session && session?.user.id !== before.session.user.id) queryClient.clear();
+    () => clearInterval(timer),
+    watchNetwork(() => void probeServer().then(syncNow)),
+    watchForeground(catchUpOnScreen),
+    onReconnect(catchUpOnScreen),
+    useWorkspaceStore.subscribe(({ workspace }, before) => {
+      if (!workspace || workspace === before.workspace) return;
+      followQueue(workspace, () => void workspace.refresh());
+      void syncNow();
+    }),
+    useSessionStore.subscribe(({ session }, { session: previous, expired }) => {
+      closeOtherWorkspace();
+      if (previous && session?.user.id !== previous.user.id) queryClient.clear();
+      if (session?.token === previous?.token && session?.user.role === previous?.user.role) return;
+      if (expired && session) catchUpOnScreen();
+      else catchUp();
     }),
   ];
+  catchUp();
   return () => stops.forEach((stop) => stop());
 }

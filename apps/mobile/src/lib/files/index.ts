@@ -1,0 +1,2 @@
+export { keepFile, uploadFiles } from './local-files';
+export { openServerFile, printServerFile, shareServerFile } from './server-files';

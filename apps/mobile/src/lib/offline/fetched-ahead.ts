@@ -1,0 +1,38 @@
+import {
+  equipmentRoutes,
+  faultEntryRoutes,
+  orderRoutes,
+  routeUrl,
+  type AnyRouteInput,
+  type Order,
+  type Route,
+  type RouteInput,
+} from '@after-sales/contract';
+import type { ListRoute } from '../list-route';
+
+// What an engineer's device fetches before it is needed. A screen finds it with `useOfflineQuery`
+// and the very same input, or with `useOfflineCatalogue`.
+
+function read<R extends Route>(route: R, input?: RouteInput<R>): string {
+  return routeUrl(route, input as AnyRouteInput | undefined);
+}
+
+/** The input of `orderRoutes.list` under which a machine's latest orders are kept. */
+export function machineHistory(equipmentId: string): RouteInput<typeof orderRoutes.list> {
+  return { query: { equipmentId, limit: 20 } };
+}
+
+/** For each of the engineer's orders, and again whenever its version changes. */
+export function readsForOrder(order: Order): (string | null)[] {
+  const { equipmentId } = order;
+  return [
+    equipmentId && read(equipmentRoutes.get, { params: { id: equipmentId } }),
+    equipmentId && read(orderRoutes.list, machineHistory(equipmentId)),
+  ];
+}
+
+/** Single replies that belong to no order. */
+export const generalReads: string[] = [];
+
+/** Lists that are kept whole. */
+export const catalogues: ListRoute[] = [faultEntryRoutes.list];

@@ -1,0 +1,44 @@
+import type { Step } from '@/db/stored.schema';
+
+/** The fields of any step's body that hold what its author typed. */
+export const typedFields = [
+  'text',
+  'resolution',
+  'description',
+  'note',
+  'quantity',
+  'unitPrice',
+  'signerName',
+] as const;
+export type TypedField = (typeof typedFields)[number];
+
+export function typedValuesOf(step: Step): [TypedField, string][] {
+  return typedFields.flatMap((field) => {
+    const value = step.body?.[field];
+    const typed = typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+    return typed ? [[field, typed] as [TypedField, string]] : [];
+  });
+}
+
+const MACHINE_VALUE = /^([\da-f]{8}-[\da-f-]{27}|\d{4}-\d\d-\d\dT.*)$/;
+
+function leavesOf(value: unknown, name: string): string[] {
+  if (typeof value === 'number') return [`${name}: ${value}`];
+  if (typeof value === 'string') {
+    return value && !MACHINE_VALUE.test(value) ? [`${name}: ${value}`] : [];
+  }
+  return Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(([key, inner]) =>
+    leavesOf(inner, name ? `${name}.${key}` : key)
+  );
+}
+
+/** What a step says, as lines. A form with fields of its own, such as a report, is listed whole. */
+export function linesOf(step: Step): string[] {
+  if (step.replaces) return leavesOf(step.body, '');
+  return typedValuesOf(step).map(([, value]) => value);
+}
+
+export function noteTextOf(step: Step): string {
+  const lines = linesOf(step);
+  return lines.length > 0 ? `${step.label}: ${lines.join(' · ')}` : step.label;
+}
