@@ -2,6 +2,7 @@ export * from './actions';
 export * from './auth';
 export * from './crud';
 export * from './customers';
+export * from './demo';
 export * from './equipment';
 export * from './errors';
 export * from './fault-entries';

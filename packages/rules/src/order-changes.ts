@@ -57,19 +57,25 @@ export function changesOfStep(step: EventInput, at: string): OrderChanges {
 }
 
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
+const SHOWN_LAG_MS = 24 * 3_600_000;
 
-/**
- * When a step happened. The device's time is believed if it lies between the earliest moment the
- * step could have been taken and its arrival, give or take five minutes; otherwise arrival stands.
- */
-export function stepTime(
-  deviceAt: string | undefined,
-  earliest: string,
-  received: Date
-): { at: string; clockSuspect: boolean } {
-  const claimed = deviceAt ? Date.parse(deviceAt) : received.getTime();
+export interface StepTime {
+  /** What the timeline shows: the device's time, unless it is in the future or absurdly early. */
+  at: string;
+  /** What the order counts by: never before the previous step, nor after arrival. */
+  effectiveAt: string;
+  /** The device's time lies more than five minutes outside those bounds. */
+  clockSuspect: boolean;
+}
+
+export function stepTime(deviceAt: string | undefined, earliest: string, received: Date): StepTime {
   const [from, to] = [Date.parse(earliest), received.getTime()];
-  const clockSuspect = claimed < from - CLOCK_TOLERANCE_MS || claimed > to + CLOCK_TOLERANCE_MS;
-  const at = clockSuspect ? to : Math.min(Math.max(claimed, from), to);
-  return { at: new Date(at).toISOString(), clockSuspect };
+  const claimed = deviceAt ? Date.parse(deviceAt) : to;
+  const isAhead = claimed > to + CLOCK_TOLERANCE_MS;
+  const at = isAhead || claimed < from - SHOWN_LAG_MS ? to : claimed;
+  return {
+    at: new Date(at).toISOString(),
+    effectiveAt: new Date(Math.max(from, Math.min(at, to))).toISOString(),
+    clockSuspect: deviceAt !== undefined && (isAhead || claimed < from - CLOCK_TOLERANCE_MS),
+  };
 }

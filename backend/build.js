@@ -1,0 +1,22 @@
+// Bundles the command line, the worker threads and the public pages' scripts into dist/.
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { build } from 'esbuild';
+
+const root = import.meta.dirname;
+const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+const sources = readdirSync(join(root, 'src'), { recursive: true });
+const entriesEndingIn = (suffix) =>
+  sources
+    .filter((file) => file.endsWith(suffix))
+    .map((file) => ({ in: join(root, 'src', file), out: basename(file, '.ts') }));
+
+await build({
+  entryPoints: [{ in: join(root, 'src/cli.ts'), out: 'cli' }, ...entriesEndingIn('.worker.ts')],
+  outdir: join(root, 'dist'),
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies).filter((name) => !name.startsWith('@after-sales/')),
+});

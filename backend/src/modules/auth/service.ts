@@ -1,0 +1,3 @@
+export { accountOf, actorOfToken, startSession } from './sessions';
+export { pendingSetupCode } from './setup';
+export { limitFailedSignIns } from './codes';

@@ -1,0 +1,25 @@
+import type { Module } from '../core/http/router';
+import { authModule } from './auth/routes';
+import { customersModule } from './customers/routes';
+import { equipmentModule } from './equipment/routes';
+import { faultEntriesModule } from './fault-entries/routes';
+import { mediaModule } from './media/routes';
+import { notificationsModule } from './notifications/routes';
+import { ordersModule } from './orders/routes';
+import { organisationModule } from './organisation/routes';
+import { systemModule } from './system/routes';
+import { usersModule } from './users/routes';
+
+/** Hook listeners run in this order. */
+export const modules: readonly Module[] = [
+  systemModule,
+  organisationModule,
+  authModule,
+  usersModule,
+  customersModule,
+  equipmentModule,
+  faultEntriesModule,
+  mediaModule,
+  notificationsModule,
+  ordersModule,
+];

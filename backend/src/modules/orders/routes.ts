@@ -1,0 +1,31 @@
+import { orderRoutes } from '@after-sales/contract';
+import type { Module } from '../../core/http/router';
+import { candidatesFor } from './candidates';
+import { createOrder, updateOrder } from './create';
+import { countOpenOrders, listOrders } from './list';
+import { sendOrderNotices } from './notices';
+import { getOrder, readOrder } from './read';
+import { takeStep } from './steps';
+
+export const ordersModule: Module = (router, ctx) => {
+  router.handle(orderRoutes.list, ({ actor, query }) => listOrders(ctx, actor, query));
+  router.handle(orderRoutes.counts, ({ actor, query }) => countOpenOrders(ctx, actor, query));
+  router.handle(orderRoutes.get, ({ actor, params }) => getOrder(ctx, actor, params.id));
+  router.handle(orderRoutes.create, async ({ actor, body }) => {
+    const { id } = await createOrder(ctx, actor, body);
+    return readOrder(ctx, actor, id);
+  });
+  router.handle(orderRoutes.update, async ({ actor, params, body }) => {
+    await updateOrder(ctx, actor, params.id, body);
+    return readOrder(ctx, actor, params.id);
+  });
+  router.handle(orderRoutes.addEvent, async ({ actor, params, body }) => {
+    await takeStep(ctx, actor, params.id, body);
+    return readOrder(ctx, actor, params.id);
+  });
+  router.handle(orderRoutes.candidates, async ({ actor, params, query }) => ({
+    items: await candidatesFor(ctx, actor, params.id, query.date),
+  }));
+
+  sendOrderNotices(ctx);
+};

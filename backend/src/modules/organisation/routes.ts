@@ -1,0 +1,9 @@
+import { organisationRoutes } from '@after-sales/contract';
+import type { Module } from '../../core/http/router';
+import { updateOrganisation } from './service';
+
+export const organisationModule: Module = (router, ctx) => {
+  router.handle(organisationRoutes.updateOrganisation, ({ actor, body }) =>
+    updateOrganisation(ctx, actor.orgId, body)
+  );
+};

@@ -1,0 +1,39 @@
+import type { Organisation, organisationInputSchema } from '@after-sales/contract';
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Context } from '../../core/context';
+import { found } from '../../core/errors';
+import { newId } from '../../core/tokens';
+import { organisations } from './tables';
+
+type OrganisationInput = z.output<typeof organisationInputSchema>;
+
+export function listOrganisations(ctx: Context): Promise<Organisation[]> {
+  return ctx.db.select().from(organisations);
+}
+
+export async function getOrganisation(ctx: Context, id: string): Promise<Organisation> {
+  return found(await ctx.db.select().from(organisations).where(eq(organisations.id, id)));
+}
+
+export async function createOrganisation(
+  ctx: Context,
+  input: OrganisationInput
+): Promise<Organisation> {
+  const values = { ...input, id: newId(), createdAt: ctx.now().toISOString() };
+  return found(await ctx.db.insert(organisations).values(values).returning());
+}
+
+export async function updateOrganisation(
+  ctx: Context,
+  id: string,
+  changes: Partial<OrganisationInput>
+): Promise<Organisation> {
+  return found(
+    await ctx.db
+      .update(organisations)
+      .set({ ...changes, id })
+      .where(eq(organisations.id, id))
+      .returning()
+  );
+}

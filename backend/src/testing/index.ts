@@ -1,0 +1,3 @@
+export { createTestDatabase, startServer, TEST_SETUP_CODE, type TestServer } from './server';
+export { createCompany, startCompany, type Company } from './company';
+export { formWith, testPhoto, type Client, type Reply } from './client';
