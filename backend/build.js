@@ -20,3 +20,11 @@ await build({
   target: 'node20',
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@after-sales/')),
 });
+
+await build({
+  entryPoints: ['report-form.ts', 'pages.css'].map((file) => join(root, 'browser', file)),
+  outdir: join(root, 'dist'),
+  bundle: true,
+  minify: true,
+  target: ['es2015', 'chrome55'],
+});

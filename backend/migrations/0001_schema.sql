@@ -208,6 +208,23 @@ CREATE TABLE "organisations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "repair_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"qr_token" text NOT NULL,
+	"contact_name" text NOT NULL,
+	"contact_phone" text NOT NULL,
+	"fault_type" text NOT NULL,
+	"description" text NOT NULL,
+	"urgency" text NOT NULL,
+	"photo_keys" text[] NOT NULL,
+	"tracking_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "repair_requests_tracking_token" UNIQUE("tracking_token")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -244,6 +261,9 @@ ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_equipment_id_equipment_id_
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_follow_up_of_id_work_orders_id_fk" FOREIGN KEY ("follow_up_of_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_equipment_id_equipment_id_fk" FOREIGN KEY ("equipment_id") REFERENCES "public"."equipment"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -271,5 +291,6 @@ CREATE INDEX "work_orders_open" ON "work_orders" USING btree ("org_id","created_
 CREATE INDEX "work_orders_by_planned_date" ON "work_orders" USING btree ("org_id","planned_date") WHERE "work_orders"."planned_date" is not null;--> statement-breakpoint
 CREATE INDEX "work_orders_follow_ups" ON "work_orders" USING btree ("follow_up_of_id") WHERE "work_orders"."follow_up_of_id" is not null;--> statement-breakpoint
 CREATE INDEX "work_orders_search" ON "work_orders" USING gin ("search");--> statement-breakpoint
+CREATE INDEX "repair_requests_by_machine" ON "repair_requests" USING btree ("equipment_id","created_at");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("org_id","role");--> statement-breakpoint
 CREATE INDEX "users_by_customer" ON "users" USING btree ("customer_id");

@@ -14,6 +14,7 @@ import { createMailer } from './core/mailer';
 import { createWorkers } from './core/workers';
 import { modules } from './modules';
 import { actorOfToken } from './modules/auth/service';
+import { publicPagesModule } from './public-pages/routes';
 
 export interface ProductOptions {
   settings: Settings;
@@ -67,7 +68,7 @@ export async function createProduct(options: ProductOptions): Promise<Product> {
   };
 
   const router = createRouter(server, ctx, (token) => actorOfToken(ctx, token));
-  for (const register of modules) register(router, ctx);
+  for (const register of [...modules, publicPagesModule]) register(router, ctx);
   demoModule?.(router, ctx);
   scheduleUpkeep(ctx);
   await server.ready();

@@ -7,6 +7,7 @@ import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { ordersModule } from './orders/routes';
 import { organisationModule } from './organisation/routes';
+import { reportsModule } from './reports/routes';
 import { systemModule } from './system/routes';
 import { usersModule } from './users/routes';
 
@@ -22,4 +23,5 @@ export const modules: readonly Module[] = [
   mediaModule,
   notificationsModule,
   ordersModule,
+  reportsModule,
 ];

@@ -64,7 +64,7 @@ export function createClient(url: string, token?: string): Client {
 
 export function formWith(bytes: Uint8Array | string, fileName = 'photo.jpg'): FormData {
   const form = new FormData();
-  form.append('file', new Blob([bytes]), fileName);
+  form.append('file', new Blob([Buffer.from(bytes)]), fileName);
   return form;
 }
 

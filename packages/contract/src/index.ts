@@ -13,6 +13,7 @@ export * from './notifications';
 export * from './order-events';
 export * from './orders';
 export * from './organisation';
+export * from './reports';
 export * from './route';
 export * from './system';
 export * from './users';

@@ -39,16 +39,21 @@ function refusalOf(error: unknown): Refusal {
   );
 }
 
-/** Any thrown value as the status and words to answer with. */
+/** Any thrown value as the status and words to answer with. The server's own faults are logged. */
 export function describeError(
   error: unknown,
-  t: Translate
+  t: Translate,
+  request: FastifyRequest
 ): ErrorReply['error'] & { status: number } {
   if (error instanceof z.ZodError) {
     const fields = describeIssues(error.issues, t);
     return { status: 400, code: 'invalid_input', message: t('error.invalid_input'), fields };
   }
   const { code, fields } = refusalOf(unwrap(error));
+  if (errorStatuses[code] >= 500) {
+    // The route's pattern, never its address, which may hold a private link.
+    request.log.error({ err: unwrap(error), route: request.routeOptions.url }, 'request failed');
+  }
   return {
     status: errorStatuses[code],
     code,
@@ -60,11 +65,7 @@ export function describeError(
 
 export function sendError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const t = translators[pickLanguage(request.headers['accept-language'])];
-  const { status, ...error } = describeError(thrown, t);
-  if (status >= 500) {
-    // The route's pattern, never its address, which may hold a private link.
-    request.log.error({ err: unwrap(thrown), route: request.routeOptions.url }, 'request failed');
-  }
+  const { status, ...error } = describeError(thrown, t, request);
   void reply
     .code(status)
     .type('application/json')

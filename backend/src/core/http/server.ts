@@ -8,6 +8,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Settings } from '../config';
 import { Refusal } from '../errors';
 import { sendError } from './error-reply';
+import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const BODY_MAX_BYTES = 1024 * 1024;
@@ -38,6 +39,7 @@ export async function createServer(settings: Settings): Promise<FastifyInstance>
     (request, body, done) => void parseJson(request, body || '{}', done)
   );
 
+  await addSecurityHeaders(server, settings);
   await server.register(formbody);
   await server.register(multipart, { limits: { fileSize: UPLOAD_MAX_BYTES, parts: 50 } });
   await server.register(websocket, { options: { maxPayload: 1024 } });

@@ -80,13 +80,16 @@ function withoutInternals(event: OrderEvent): OrderEvent {
   return event.kind === 'dispatched' ? { ...shown, text: null } : shown;
 }
 
+export const trackingUrlOf = (ctx: Context, token: string): string =>
+  `${ctx.publicUrl()}/t/${token}`;
+
 type Reader = Pick<OrderActor, 'id' | 'orgId' | 'role' | 'customerId'>;
 
 async function load(ctx: Context, reader: Reader, id: string, scope: Role): Promise<Order> {
   const rows = await selectOrder(ctx.db, { id, ...viewerValues(reader) }, scope);
   const { costs, trackingToken, ...order } = found(rows);
   const { pending, ...totals } = costs;
-  const trackingUrl = `${ctx.publicUrl()}/t/${trackingToken}`;
+  const trackingUrl = trackingUrlOf(ctx, trackingToken);
   if (!can(reader.role, 'order.seeInternal')) {
     return {
       ...order,

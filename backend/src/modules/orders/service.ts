@@ -3,6 +3,6 @@ export { announceChange, appendEvent, lockOrder, markChanged } from './writes';
 export { orderCreated, stepTaken, type OrderActor, type StepTaken } from './hooks';
 export { listOrders } from './list';
 export { nextNumber } from './numbers';
-export { getOrder, readOrder } from './read';
+export { getOrder, readOrder, trackingUrlOf } from './read';
 export { takeStep } from './steps';
 export { maySeeOrder, visibleOrders } from './visibility';

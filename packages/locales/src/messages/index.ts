@@ -1,6 +1,7 @@
 import { errorMessages } from './errors';
 import { noticeMessages } from './notices';
 import { syncMessages } from './sync';
+import { publicPageMessages } from './public-pages';
 import { termMessages } from './terms';
 import { validationMessages } from './validation';
 
@@ -8,6 +9,7 @@ export const catalogues = [
   errorMessages,
   noticeMessages,
   syncMessages,
+  publicPageMessages,
   termMessages,
   validationMessages,
 ] as const;
