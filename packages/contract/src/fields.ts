@@ -39,7 +39,8 @@ export function wholeNumber(min: number, max: number) {
       const typed = value.normalize('NFKC').trim();
       return /^[+-]?\d+$/.test(typed) ? Number(typed) : NaN;
     })
-    .pipe(z.int('validation.wholeNumber').min(min).max(max));
+    .pipe(z.int('validation.wholeNumber'))
+    .pipe(z.int().min(min).max(max));
 }
 
 /** An exact decimal as a string. "1,5" and "1.5" are the same number. */

@@ -7,6 +7,7 @@ export * from './equipment';
 export * from './errors';
 export * from './fault-entries';
 export * from './fields';
+export * from './imports';
 export * from './lists';
 export * from './media';
 export * from './notifications';

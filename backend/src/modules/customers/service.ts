@@ -1,6 +1,7 @@
 import type { Customer, customerRoutes, Page, RouteBody, RouteQuery } from '@after-sales/contract';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
+import { saveMany, type BulkRow } from '../../core/database/bulk';
 import { containsText, filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { insertOnce, ownedRow } from '../../core/database/owned-rows';
@@ -56,4 +57,13 @@ export async function createCustomer(
     createdAt: ctx.now().toISOString(),
   });
   return getCustomer(ctx, actor, id);
+}
+
+export async function saveCustomers(
+  ctx: Context,
+  owner: { orgId: string },
+  rows: BulkRow<RouteBody<typeof customerRoutes.create>>[]
+): Promise<void> {
+  const createdAt = ctx.now().toISOString();
+  await saveMany(ctx, customers, owner, rows, () => ({ active: true, createdAt }));
 }

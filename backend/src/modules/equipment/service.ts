@@ -7,6 +7,7 @@ import type {
 } from '@after-sales/contract';
 import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
+import { saveMany, type BulkRow } from '../../core/database/bulk';
 import { containsText, filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { insertOnce, requireReference, updateOwned } from '../../core/database/owned-rows';
@@ -109,4 +110,15 @@ export async function updateMachine(
     await updateOwned(ctx, equipment, owner, id, changes);
     await machinesChanged.run(ctx, { orgId: owner.orgId, ids: [id] });
   });
+}
+
+/** The caller vouches that each row's customer belongs to the organisation. */
+export async function saveMachines(
+  ctx: Context,
+  { orgId }: { orgId: string },
+  rows: BulkRow<RouteBody<typeof equipmentRoutes.create>>[]
+): Promise<void> {
+  const initial = () => ({ active: true, qrToken: randomToken() });
+  const ids = await saveMany(ctx, equipment, { orgId }, rows, initial);
+  if (ids.length > 0) await machinesChanged.run(ctx, { orgId, ids });
 }

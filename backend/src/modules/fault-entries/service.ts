@@ -8,6 +8,7 @@ import type {
 import { can } from '@after-sales/rules';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
+import { saveMany, type BulkRow } from '../../core/database/bulk';
 import { containsText, filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { insertOnce, ownedRow } from '../../core/database/owned-rows';
@@ -59,4 +60,13 @@ export async function createFaultEntry(
     createdAt: ctx.now().toISOString(),
   });
   return getFaultEntry(ctx, actor, id);
+}
+
+export async function saveFaultEntries(
+  ctx: Context,
+  owner: { orgId: string },
+  rows: BulkRow<RouteBody<typeof faultEntryRoutes.create>>[]
+): Promise<void> {
+  const createdAt = ctx.now().toISOString();
+  await saveMany(ctx, faultEntries, owner, rows, () => ({ tags: [], createdAt }));
 }

@@ -1,4 +1,5 @@
 import { errorMessages } from './errors';
+import { importMessages } from './imports';
 import { noticeMessages } from './notices';
 import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
@@ -7,6 +8,7 @@ import { validationMessages } from './validation';
 
 export const catalogues = [
   errorMessages,
+  importMessages,
   noticeMessages,
   syncMessages,
   publicPageMessages,

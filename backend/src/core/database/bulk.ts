@@ -1,0 +1,89 @@
+import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Context } from '../context';
+
+// Many rows travel as one JSON parameter, so a statement's size does not grow with them.
+
+type OwnedTable = PgTable & { id: PgColumn; orgId: PgColumn };
+
+/** A row to create under its id, or to change. What `values` leaves out stays as it is. */
+export interface BulkRow<Values> {
+  id: string;
+  exists: boolean;
+  values: Values;
+}
+
+const BATCH_ROWS = 5000;
+
+const listOf = <Item>(items: Item[], each: (item: Item) => SQL): SQL =>
+  sql.join(items.map(each), sql`, `);
+
+/** The rows as a relation named `incoming`, with those of the table's columns that any has. */
+function incomingRows(table: PgTable, rows: object[]) {
+  const columns = Object.entries(getTableColumns(table))
+    .filter(([key]) => rows.some((row) => key in row))
+    .map(([key, column]) => ({
+      column,
+      name: sql`${sql.identifier(toSnakeCase(column.name))}`,
+      declared: sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+      incoming: sql`incoming.${sql.identifier(key)}`,
+    }));
+  const source = sql`json_to_recordset(${JSON.stringify(rows)}::json)
+    as incoming(${listOf(columns, ({ declared }) => declared)})`;
+  return { columns, source };
+}
+
+function insertion(table: OwnedTable, rows: object[]): SQL {
+  const { columns, source } = incomingRows(table, rows);
+  return sql`insert into ${table} (${listOf(columns, ({ name }) => name)})
+    select ${listOf(columns, ({ incoming }) => incoming)} from ${source} returning id`;
+}
+
+function update(table: OwnedTable, orgId: string, rows: object[]): SQL {
+  const { columns, source } = incomingRows(table, rows);
+  const edited = columns.filter(({ column }) => column !== table.id);
+  const after = listOf(edited, ({ incoming, column }) => sql`coalesce(${incoming}, ${column})`);
+  return sql`update ${table} set (${listOf(edited, ({ name }) => name)}) = row(${after})
+    from ${source} where ${table.id} = incoming.id and ${table.orgId} = ${orgId}
+    and row(${after}) is distinct from row(${listOf(edited, ({ column }) => sql`${column}`)})
+    returning ${table.id}`;
+}
+
+/**
+ * Creates and changes many rows in a few statements, and returns the ids of those that differ now.
+ * `initial` gives a new row what `values` may leave out. Call it inside a transaction.
+ */
+export async function saveMany<Table extends OwnedTable>(
+  ctx: Context,
+  table: Table,
+  { orgId }: { orgId: string },
+  rows: BulkRow<Partial<Table['$inferInsert']>>[],
+  initial: () => Partial<Table['$inferInsert']>
+): Promise<string[]> {
+  const written: string[] = [];
+  const run = async (some: object[], statement: (batch: object[]) => SQL): Promise<void> => {
+    for (let at = 0; at < some.length; at += BATCH_ROWS) {
+      const result = await ctx.db.execute<{ id: string }>(
+        statement(some.slice(at, at + BATCH_ROWS))
+      );
+      written.push(...result.map(({ id }) => id));
+    }
+  };
+  await run(
+    rows.flatMap(({ id, exists, values }) => (exists ? [{ ...values, id }] : [])),
+    (batch) => update(table, orgId, batch)
+  );
+  await run(
+    rows.flatMap(({ id, exists, values }) =>
+      exists ? [] : [{ ...initial(), ...values, id, orgId }]
+    ),
+    (batch) => insertion(table, batch)
+  );
+  return written;
+}
+
+export function isAnyOfIgnoringCase(column: Column, texts: string[]): SQL {
+  return sql`lower(${column}) in (
+    select lower(wanted) from json_array_elements_text(${JSON.stringify(texts)}::json) as wanted)`;
+}
