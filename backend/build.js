@@ -17,6 +17,7 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
+  splitting: true,
   target: 'node20',
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@after-sales/')),
 });

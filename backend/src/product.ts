@@ -1,9 +1,8 @@
-import { join } from 'node:path';
 import type { Route } from '@after-sales/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from './core/config';
 import type { Context } from './core/context';
-import { openDatabase, type DatabaseSource } from './core/database/database';
+import { databaseSourceOf, openDatabase, type DatabaseSource } from './core/database/database';
 import { migrate } from './core/database/migrate';
 import { scheduleUpkeep } from './core/database/upkeep';
 import { createRouter, type Module } from './core/http/router';
@@ -35,12 +34,6 @@ export interface Product {
   close(): Promise<void>;
 }
 
-export function databaseSourceOf(settings: Settings): DatabaseSource {
-  return settings.DATABASE_URL
-    ? { url: settings.DATABASE_URL }
-    : { folder: join(settings.DATA_DIR, 'database') };
-}
-
 /** Puts the whole product together. Jobs run only after `ctx.jobs.start()`. */
 export async function createProduct(options: ProductOptions): Promise<Product> {
   const { settings, demoModule } = options;
@@ -60,7 +53,7 @@ export async function createProduct(options: ProductOptions): Promise<Product> {
     publicUrl: () => settings.PUBLIC_URL ?? localUrl,
     print: options.print ?? console.log,
     log: server.log,
-    live: createLiveHub(database.afterCommit),
+    live: createLiveHub(database.afterCommit, settings.DATABASE_URL),
     jobs: createJobs(server.log),
     workers: createWorkers(),
     mailer: await createMailer(settings, server.log),
@@ -84,7 +77,7 @@ export async function createProduct(options: ProductOptions): Promise<Product> {
       return (localUrl = address.origin);
     },
     async close() {
-      ctx.live.close();
+      await ctx.live.close();
       await Promise.all([server.close(), ctx.jobs.stop()]);
       await Promise.all([ctx.workers.close(), ctx.mailer?.close()]);
       await database.closeDatabase();

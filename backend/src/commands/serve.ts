@@ -1,16 +1,39 @@
-import type { Settings } from '../core/config';
+import cluster from 'node:cluster';
+import { StartupError, type Settings } from '../core/config';
 import { pendingSetupCode } from '../modules/auth/service';
-import { createProduct } from '../product';
+import { createProduct, type Product } from '../product';
+
+/** Requests under way get this long to finish. */
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/** Listens and runs the jobs until a signal asks to stop; then closes the product and cleans up. */
+export async function run(product: Product, cleanUp?: () => Promise<void>): Promise<string> {
+  const address = await product.listen().catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new StartupError(`Port ${product.ctx.settings.PORT} is in use. Set PORT to another.`);
+  });
+  product.ctx.jobs.start();
+
+  let stopping: Promise<void> | undefined;
+  async function stop(): Promise<void> {
+    setTimeout(() => product.server.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await product.close();
+    await cleanUp?.();
+    process.exit(0);
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  return address;
+}
 
 export async function serve(settings: Settings): Promise<void> {
   const product = await createProduct({ settings });
   const { ctx } = product;
   const setupCode = await pendingSetupCode(ctx);
-  ctx.print(`Machine After Sales is running at ${await product.listen()}`);
+  const address = await run(product);
+  if (cluster.worker && cluster.worker.id > 1) return;
+  ctx.print(`Machine After Sales is running at ${address}`);
   if (setupCode) {
     const link = `${ctx.publicUrl()}/app/setup?code=${encodeURIComponent(setupCode)}`;
     ctx.print(`Create your organisation at ${link}`);
   }
-  ctx.jobs.start();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void product.close());
 }

@@ -1,6 +1,7 @@
 import { LIVE_HEARTBEAT_MS, type LiveMessage, type Role } from '@after-sales/contract';
 import type { WebSocket } from 'ws';
 import type { Actor } from './context';
+import { startRelay } from './live-relay';
 
 /** Everyone in the organisation who matches any of the parts. */
 export interface Audience {
@@ -17,8 +18,11 @@ export interface LiveHub {
   publish(audience: Audience, message: LiveMessage): void;
   /** Closes streams whose sign-in or rights have changed; apps that still may, reconnect. */
   disconnect(audience: Audience): void;
-  close(): void;
+  close(): Promise<void>;
 }
+
+/** With no message, the audience's streams are closed. */
+type Delivery = [audience: Audience, message?: LiveMessage];
 
 function belongs(actor: Actor, audience: Audience): boolean {
   return (
@@ -32,7 +36,10 @@ function belongs(actor: Actor, audience: Audience): boolean {
 
 const ALIVE = JSON.stringify({ type: 'alive' } satisfies LiveMessage);
 
-export function createLiveHub(afterCommit: (effect: () => void) => void): LiveHub {
+export function createLiveHub(
+  afterCommit: (effect: () => void) => void,
+  databaseUrl: string | undefined
+): LiveHub {
   const listeners = new Map<WebSocket, { actor: Actor; answered: boolean }>();
 
   const heartbeat = setInterval(() => {
@@ -47,9 +54,31 @@ export function createLiveHub(afterCommit: (effect: () => void) => void): LiveHu
     }
   }, LIVE_HEARTBEAT_MS).unref();
 
-  function forEachIn(audience: Audience, act: (socket: WebSocket) => void): void {
+  function deliverHere(...[audience, message]: Delivery): void {
+    let text: string | undefined;
+    for (const [socket, { actor }] of listeners) {
+      if (!belongs(actor, audience)) continue;
+      if (message) socket.send((text ??= JSON.stringify(message)));
+      else socket.close();
+    }
+  }
+
+  function dropAll(): void {
+    for (const socket of listeners.keys()) socket.terminate();
+  }
+
+  // After a gap apps reconnect, which checks their sign-in and makes them read again.
+  const relay = databaseUrl
+    ? startRelay(databaseUrl, {
+        onMessage: (text) => deliverHere(...(JSON.parse(text) as Delivery)),
+        onGap: dropAll,
+      })
+    : undefined;
+
+  function deliver(...delivery: Delivery): void {
     afterCommit(() => {
-      for (const [socket, { actor }] of listeners) if (belongs(actor, audience)) act(socket);
+      deliverHere(...delivery);
+      relay?.send(JSON.stringify(delivery));
     });
   }
 
@@ -61,14 +90,12 @@ export function createLiveHub(afterCommit: (effect: () => void) => void): LiveHu
       socket.on('close', () => listeners.delete(socket));
       socket.send(ALIVE);
     },
-    publish(audience, message) {
-      const text = JSON.stringify(message);
-      forEachIn(audience, (socket) => socket.send(text));
-    },
-    disconnect: (audience) => forEachIn(audience, (socket) => socket.close()),
-    close() {
+    publish: deliver,
+    disconnect: deliver,
+    async close() {
       clearInterval(heartbeat);
-      for (const socket of listeners.keys()) socket.terminate();
+      dropAll();
+      await relay?.close();
     },
   };
 }

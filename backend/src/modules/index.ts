@@ -1,5 +1,6 @@
 import type { Module } from '../core/http/router';
 import { authModule } from './auth/routes';
+import { backupsModule } from './backups/routes';
 import { customersModule } from './customers/routes';
 import { equipmentModule } from './equipment/routes';
 import { faultEntriesModule } from './fault-entries/routes';
@@ -14,6 +15,7 @@ import { usersModule } from './users/routes';
 /** Hook listeners run in this order. */
 export const modules: readonly Module[] = [
   systemModule,
+  backupsModule,
   organisationModule,
   authModule,
   usersModule,

@@ -1,5 +1,6 @@
 export * from './actions';
 export * from './auth';
+export * from './backups';
 export * from './crud';
 export * from './customers';
 export * from './demo';

@@ -4,20 +4,26 @@ import { migrationsDir } from '../../paths';
 import { StartupError } from '../config';
 import type { Database } from './database';
 
-/** Brings the schema up to date in one transaction, which other processes wait for. */
-export async function migrate({ db, transaction }: Database): Promise<void> {
+/** How many migrations the database has had. */
+export async function schemaVersionOf({ db }: Database): Promise<number> {
+  const [row] = await db.execute<{ applied: number }>(
+    sql`select count(*) as applied from migrations`
+  );
+  return row?.applied ?? 0;
+}
+
+/** Brings the schema up to a version, by default the newest. Other processes wait for it. */
+export async function migrate(database: Database, toVersion?: number): Promise<void> {
+  const { db, transaction } = database;
   const migrations = readMigrationFiles({ migrationsFolder: migrationsDir });
   await transaction(async () => {
     await db.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
     await db.execute(sql`create table if not exists migrations (version integer primary key)`);
-    const [row] = await db.execute<{ applied: number }>(
-      sql`select count(*) as applied from migrations`
-    );
-    const applied = row?.applied ?? 0;
-    if (applied > migrations.length) {
-      throw new StartupError('This database was written by a newer release. Upgrade the program.');
+    const applied = await schemaVersionOf(database);
+    if (Math.max(applied, toVersion ?? 0) > migrations.length) {
+      throw new StartupError('This data was written by a newer release. Upgrade the program.');
     }
-    for (const [index, migration] of migrations.entries()) {
+    for (const [index, migration] of migrations.slice(0, toVersion).entries()) {
       if (index < applied) continue;
       for (const statement of migration.sql) await db.execute(sql.raw(statement));
       await db.execute(sql`insert into migrations values (${index + 1})`);

@@ -5,6 +5,7 @@ import { Refusal } from '../../core/errors';
 import type { Module } from '../../core/http/router';
 import { readUpload } from '../../core/http/upload';
 import { maySeeOrder } from '../orders/service';
+import { sweepUnusedFiles } from './sweep';
 import { cleanUpload, getFile, sendMedia, storeFile, type MediaFile } from './service';
 
 const rightToRead = {
@@ -31,4 +32,6 @@ export const mediaModule: Module = (router, ctx) => {
     if (!(await mayRead(ctx, actor, file))) throw new Refusal('not_found');
     return sendMedia(ctx, reply, file, query.thumbnail);
   });
+
+  ctx.jobs.schedule('sweep uploads', '41 3 * * *', () => sweepUnusedFiles(ctx));
 };

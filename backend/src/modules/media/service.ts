@@ -5,11 +5,10 @@ import type { FastifyReply } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Context } from '../../core/context';
 import { ownedRow } from '../../core/database/owned-rows';
+import { mediaPath, writeDurably } from '../../core/disk';
 import { found, Refusal } from '../../core/errors';
 import { sendFile } from '../../core/http/send-file';
 import { newId, sha256 } from '../../core/tokens';
-import { mediaPath, writeDurably } from './disk';
-import { toStoredPhoto, toThumbnail } from './images';
 import { mediaFiles, type FileAudience } from './tables';
 
 export { mediaPath, writeDurably };
@@ -27,6 +26,9 @@ export interface CleanFile {
   mime: 'image/jpeg' | 'application/pdf';
 }
 
+// The image library costs memory and start-up time, so it loads with the first image.
+const images = () => import('./images');
+
 const IMAGE_TYPES = /^image\/(jpeg|png|webp|gif|tiff|avif|hei[cf](-sequence)?)$/;
 
 /** Tells the type from the content and re-encodes images. Slow: keep it out of transactions. */
@@ -34,7 +36,7 @@ export async function cleanUpload(ctx: Context, bytes: Uint8Array): Promise<Clea
   const mime = (await fileTypeFromBuffer(bytes))?.mime ?? '';
   if (mime === 'application/pdf') return { bytes, mime };
   if (!IMAGE_TYPES.test(mime)) throw new Refusal('unsupported_file');
-  return { bytes: await toStoredPhoto(ctx, bytes, mime), mime: 'image/jpeg' };
+  return { bytes: await (await images()).toStoredPhoto(ctx, bytes, mime), mime: 'image/jpeg' };
 }
 
 /** Stores a file that only its uploader can read until `attachFiles`. A repeated key is a retry. */
@@ -146,7 +148,9 @@ export async function sendMedia(
 ): Promise<FastifyReply> {
   const path = mediaPath(ctx, id);
   const content =
-    thumbnail && mime === 'image/jpeg' ? await toThumbnail(path) : createReadStream(path);
+    thumbnail && mime === 'image/jpeg'
+      ? await (await images()).toThumbnail(path)
+      : createReadStream(path);
   // `Vary` keeps one user's cached copy from the next user of the browser.
   void reply.headers({ 'cache-control': 'private, max-age=86400', vary: 'authorization' });
   return sendFile(reply, { content, mime });

@@ -21,6 +21,12 @@ export const noticeMessages = {
     '{{name}} 已停用，仍有 {{count}} 张未完工单',
   ],
 
+  'notice.backupFailed': ['The backup failed', '备份失败'],
+  'notice.backupFailedHint': [
+    "Check the server's free disk space and its log.",
+    '请检查服务器的剩余磁盘空间和日志。',
+  ],
+
   'mail.codeSubject': ['Your sign-in code for {{organisation}}', '{{organisation}} 登录验证码'],
   'mail.codeBody': [
     'Your sign-in code is {{code}}. It works once, for {{minutes}} minutes.\n\nIf you did not ask for it, ignore this message.',

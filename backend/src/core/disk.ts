@@ -1,14 +1,14 @@
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { Context } from '../../core/context';
-import { randomToken } from '../../core/tokens';
+import type { Context } from './context';
+import { randomToken } from './tokens';
 
 export function mediaPath({ settings }: Pick<Context, 'settings'>, key: string): string {
   // The end of a key is its random part, which spreads files evenly over 256 folders.
   return join(settings.DATA_DIR, 'media', key.slice(-2), key);
 }
 
-async function syncFolder(folder: string): Promise<void> {
+export async function syncFolder(folder: string): Promise<void> {
   // Windows cannot open a folder, and NTFS journals its entries by itself.
   if (process.platform === 'win32') return;
   const handle = await open(folder, 'r');
