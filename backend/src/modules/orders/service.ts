@@ -4,5 +4,5 @@ export { orderCreated, stepTaken, type OrderActor, type StepTaken } from './hook
 export { listOrders } from './list';
 export { nextNumber } from './numbers';
 export { getOrder, readOrder, trackingUrlOf } from './read';
-export { takeStep } from './steps';
+export { mayReach, takeStep } from './steps';
 export { maySeeOrder, visibleOrders } from './visibility';

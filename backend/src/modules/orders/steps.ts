@@ -14,7 +14,7 @@ import { orderEvents, ratings, type EventRow, type OrderRow } from './tables';
 import { appendEvent, lockOrder, markChanged } from './writes';
 
 /** A former assignee may still reach the order, to learn that it was reassigned or leave a note. */
-async function mayReach(ctx: Context, actor: OrderActor, order: OrderRow): Promise<boolean> {
+export async function mayReach(ctx: Context, actor: OrderActor, order: OrderRow): Promise<boolean> {
   if (actor.role === 'customer') return order.customerId === actor.customerId;
   if (actor.role !== 'engineer' || !actor.id || order.assigneeId === actor.id) return true;
   const sentThere = and(

@@ -1,6 +1,7 @@
 import { errorMessages } from './errors';
 import { importMessages } from './imports';
 import { noticeMessages } from './notices';
+import { partMessages } from './parts';
 import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
 import { termMessages } from './terms';
@@ -10,6 +11,7 @@ export const catalogues = [
   errorMessages,
   importMessages,
   noticeMessages,
+  partMessages,
   syncMessages,
   publicPageMessages,
   termMessages,
