@@ -3,3 +3,4 @@ export { createCompany, startCompany, type Company } from './company';
 export { formWith, testPhoto, type Client, type Reply } from './client';
 export { openLiveStream } from './live';
 export { runCommand, setUpOrganisation, spawnServer, type ServerProcess } from './process';
+export { pdfPages, pdfText } from './pdf';
