@@ -1,3 +1,4 @@
+import { commonMessages } from './common';
 import { errorMessages } from './errors';
 import { importMessages } from './imports';
 import { noticeMessages } from './notices';
@@ -8,6 +9,7 @@ import { termMessages } from './terms';
 import { validationMessages } from './validation';
 
 export const catalogues = [
+  commonMessages,
   errorMessages,
   importMessages,
   noticeMessages,

@@ -1,0 +1,48 @@
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '@/constants/theme';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface FigureTileProps {
+  label: string;
+  /** A dash stands in while it is unknown. */
+  value: string | number | undefined;
+  hint?: string;
+  icon?: IconName;
+  tone?: Tone;
+  href?: Href;
+  onPress?: () => void;
+}
+
+/** Lay tiles out with `Columns`. */
+export function FigureTile({
+  label,
+  value = '—',
+  hint,
+  icon,
+  tone,
+  ...press
+}: FigureTileProps): ReactElement {
+  return (
+    <Card gap="xs" padding="md" style={styles.tile} {...press}>
+      <Row justify="space-between">
+        <Text variant={String(value).length > 8 ? 'heading' : 'title'} color={tone}>
+          {value}
+        </Text>
+        {icon && <Icon name={icon} size={18} color={tone} />}
+      </Row>
+      <Text variant="monoLabel">{label}</Text>
+      {Boolean(hint) && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });
