@@ -4,13 +4,13 @@ export interface LocalResult<Data> {
   isPending: boolean;
   isError: boolean;
   error: Error | null;
-  isRefetching: boolean;
+  isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
 
 export function localResult<Data>(
   data: Data | undefined,
-  source: Pick<LocalResult<unknown>, 'error' | 'isRefetching' | 'refetch'>
+  source: Pick<LocalResult<unknown>, 'error' | 'isFetching' | 'refetch'>
 ): LocalResult<Data> {
   const error = data === undefined ? source.error : null;
   return {
@@ -18,7 +18,7 @@ export function localResult<Data>(
     isPending: data === undefined && !error,
     isError: error !== null,
     error,
-    isRefetching: source.isRefetching,
+    isFetching: source.isFetching,
     refetch: source.refetch,
   };
 }

@@ -30,6 +30,6 @@ export function useMyOrders(): LocalResult<LocalOrder[]> & { items: LocalOrder[]
     [orders, queue, user]
   );
   const known = syncedAt !== undefined || items.length > 0;
-  const source = { error: syncing ? null : failure, isRefetching: false, refetch: syncNow };
+  const source = { error: syncing ? null : failure, isFetching: syncing, refetch: syncNow };
   return { ...localResult(known ? items : undefined, source), items };
 }

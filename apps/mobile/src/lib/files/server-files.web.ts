@@ -1,10 +1,11 @@
 import { download, type Download, type ServerFileAction } from './download';
+import { temporaryUri } from './temporary-uri.web';
 
 const ADDRESS_LIFETIME_MS = 10 * 60_000;
 const VIEWABLE = /^(application\/pdf|image\/(jpeg|png|webp))$/;
 
-function addressOf({ bytes, mimeType }: Download): string {
-  const address = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+function addressOf(file: Download): string {
+  const address = temporaryUri(file);
   setTimeout(() => URL.revokeObjectURL(address), ADDRESS_LIFETIME_MS);
   return address;
 }

@@ -29,7 +29,7 @@ const PARALLEL_ORDERS = 4;
 const anyPage = pageOf(z.unknown());
 
 export const catalogueKey = (route: { path: string }): string => `all ${route.path}`;
-export const fetchedMark = (orderId: string): string => `fetched ${orderId}`;
+const fetchedMark = (orderId: string): string => `fetched ${orderId}`;
 
 /** What the user may no longer see is simply not kept; any other failure ends the round. */
 function unlessRefused(error: unknown): undefined {

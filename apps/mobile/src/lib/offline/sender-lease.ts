@@ -1,6 +1,6 @@
 import type { LocalData } from '@/db/local-data';
 
-export const LEASE_MS = 3000;
+const LEASE_MS = 3000;
 const PLACE = { shelf: 'marks', key: 'sender' } as const;
 
 /**

@@ -1,7 +1,7 @@
 import type { Step } from '@/db/stored.schema';
 
 /** The fields of any step's body that hold what its author typed. */
-export const typedFields = [
+const typedFields = [
   'text',
   'resolution',
   'description',

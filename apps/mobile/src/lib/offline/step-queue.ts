@@ -9,6 +9,7 @@ const MAX_NOTE_LENGTH = 4000;
 
 const put = (step: Step): TypedChange => ({ shelf: 'steps', key: step.id, value: step });
 const drop = (step: Step): TypedChange => ({ shelf: 'steps', key: step.id });
+const unrefused = (step: Step): Step => ({ ...step, state: 'waiting', refusal: undefined });
 
 function slices<Item>(items: Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
@@ -37,7 +38,20 @@ export class StepQueue {
 
   /** Puts a refused step back in its place, as it was or with corrections. */
   retry(step: Step, corrections: Partial<Pick<Step, 'body' | 'fileKeys'>> = {}): Promise<void> {
-    return this.commit([put({ ...step, ...corrections, state: 'waiting', refusal: undefined })]);
+    return this.commit([put(unrefused({ ...step, ...corrections }))]);
+  }
+
+  /** For an order that was dispatched anew: accepts it again, ahead of the step that was refused. */
+  acceptAgain(workOrderId: string, refused: Step, label: string): Promise<void> {
+    const input = {
+      params: { id: workOrderId },
+      body: { kind: 'accepted' as const, at: refused.createdAt },
+    };
+    const accept = stepFor(
+      { route: orderRoutes.addEvent, input, workOrderId, label, blocksOrder: true },
+      { ...this.nextPlace(), sequence: refused.sequence - 0.5 }
+    );
+    return this.commit([put(accept), put(unrefused(refused))]);
   }
 
   discard(steps: Step[]): Promise<void> {

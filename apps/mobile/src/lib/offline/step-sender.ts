@@ -4,6 +4,7 @@ import type { LocalData, TypedChange } from '@/db/local-data';
 import type { Step } from '@/db/stored.schema';
 import { ApiError, isRefusal } from '../api-error';
 import { readJson } from '../http';
+import { inRounds } from '../rounds';
 import type { KeptFiles } from './kept-files';
 import { orderChange } from './order-cache';
 import { whileSender } from './sender-lease';
@@ -15,7 +16,7 @@ const LONGEST_RETRY_MS = 60_000;
 /** After this many server errors on one step, other orders stop waiting behind it. */
 const PATIENCE = 3;
 
-export interface SenderState {
+interface SenderState {
   sending: boolean;
   /** Why the last attempt stopped, while a retry is due. */
   failure: unknown;
@@ -25,8 +26,6 @@ export interface SenderState {
 export class StepSender {
   readonly status = createStore<SenderState>(() => ({ sending: false, failure: null }));
   private readonly serverErrors = new Map<string, number>();
-  private round: Promise<void> | undefined;
-  private askedAgain = false;
   private retryMs = FIRST_RETRY_MS;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private stopped = false;
@@ -39,10 +38,7 @@ export class StepSender {
   ) {}
 
   /** Tries now. Resolves when the queue is empty or the next try has been scheduled. */
-  send(): Promise<void> {
-    this.askedAgain = true;
-    return (this.round ??= this.run());
-  }
+  readonly send = inRounds(() => this.run());
 
   stop(): void {
     this.stopped = true;
@@ -55,12 +51,7 @@ export class StepSender {
 
   private async run(): Promise<void> {
     clearTimeout(this.retry);
-    let failure: unknown;
-    do {
-      this.askedAgain = false;
-      failure = await this.attempt().catch((error: unknown) => error);
-    } while (this.askedAgain);
-    this.round = undefined;
+    const failure = await this.attempt().catch((error: unknown) => error);
     this.status.setState({ sending: false, failure: failure ?? null });
     if (!failure) this.retryMs = FIRST_RETRY_MS;
     if (this.waiting.length === 0) return;

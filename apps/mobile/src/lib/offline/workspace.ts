@@ -1,13 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { LocalData, type TypedChange } from '@/db/local-data';
 import type { DeviceStorage } from '@/db/storage.types';
+import { inRounds } from '../rounds';
 import { CacheSync } from './cache-sync';
 import { KeptFiles } from './kept-files';
 import type { CallServer } from './server.types';
 import { StepQueue } from './step-queue';
 import { StepSender } from './step-sender';
 
-export interface WorkspaceOptions {
+interface WorkspaceOptions {
   storage: DeviceStorage;
   call: CallServer;
   userId: string;
@@ -28,8 +29,6 @@ export class Workspace {
     syncing: false,
     failure: null,
   }));
-  private round: Promise<void> | undefined;
-  private askedAgain = false;
 
   private constructor(
     readonly data: LocalData,
@@ -47,10 +46,7 @@ export class Workspace {
   }
 
   /** Brings the cached copies up to date. A failure is kept in `status`, never thrown. */
-  refresh(): Promise<void> {
-    this.askedAgain = true;
-    return (this.round ??= this.run());
-  }
+  readonly refresh = inRounds(() => this.run());
 
   close(): void {
     this.sender.stop();
@@ -59,15 +55,10 @@ export class Workspace {
 
   private async run(): Promise<void> {
     this.status.setState({ syncing: true });
-    let failure: Error | null;
-    do {
-      this.askedAgain = false;
-      failure = await this.refreshOnce().then(
-        () => null,
-        (error: Error) => error
-      );
-    } while (this.askedAgain);
-    this.round = undefined;
+    const failure = await this.refreshOnce().then(
+      () => null,
+      (error: Error) => error
+    );
     this.status.setState({ syncing: false, failure });
   }
 

@@ -1,0 +1,5 @@
+import type { Download } from './download';
+
+export function temporaryUri({ bytes, mimeType }: Download): string {
+  return URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+}
