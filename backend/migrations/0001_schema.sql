@@ -37,14 +37,71 @@ CREATE TABLE "cost_lines" (
 	"org_id" uuid NOT NULL,
 	"work_order_id" uuid NOT NULL,
 	"category" text NOT NULL,
+	"rate" text,
+	"part_id" uuid,
+	"label" text,
+	"part_request_id" uuid,
+	"return_of_id" uuid,
+	"uncredited_returns" integer DEFAULT 0 NOT NULL,
+	"visit_id" uuid,
 	"quantity" numeric NOT NULL,
 	"unit_price" numeric(16, 2) NOT NULL,
 	"amount" numeric(16, 2) NOT NULL,
 	"note" text,
+	"receipt_key" uuid,
+	"paid_by_engineer" boolean DEFAULT false NOT NULL,
 	"payer" text NOT NULL,
+	"payer_reason" text,
 	"status" text NOT NULL,
+	"rejection_reason" text,
+	"revision" integer DEFAULT 1 NOT NULL,
 	"created_by" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "cost_lines_amount" CHECK ("cost_lines"."amount" = round("cost_lines"."quantity" * "cost_lines"."unit_price", 2))
+);
+--> statement-breakpoint
+CREATE TABLE "cost_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"issued_by_name" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"category" text NOT NULL,
+	"payer" text NOT NULL,
+	"amount" numeric(16, 2) NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_cards" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"labour_hour" numeric(16, 2),
+	"overtime_hour" numeric(16, 2),
+	"travel_hour" numeric(16, 2),
+	"kilometre" numeric(16, 2),
+	"daily_allowance" numeric(16, 2)
+);
+--> statement-breakpoint
+CREATE TABLE "statements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"issued_by_name" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"order_number" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"customer_name" text NOT NULL,
+	"model" text,
+	"serial_no" text,
+	"currency" text NOT NULL,
+	"total" numeric(16, 2) NOT NULL,
+	"customer_pays" numeric(16, 2) NOT NULL,
+	"company_bears" numeric(16, 2) NOT NULL,
+	"details" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "customers" (
@@ -301,7 +358,15 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_return_of_id_cost_lines_id_fk" FOREIGN KEY ("return_of_id") REFERENCES "public"."cost_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cost_notes" ADD CONSTRAINT "cost_notes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cost_notes" ADD CONSTRAINT "cost_notes_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rate_cards" ADD CONSTRAINT "rate_cards_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statements" ADD CONSTRAINT "statements_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statements" ADD CONSTRAINT "statements_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statements" ADD CONSTRAINT "statements_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -338,6 +403,18 @@ ALTER TABLE "users" ADD CONSTRAINT "users_customer_id_customers_id_fk" FOREIGN K
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_user" ON "sign_in_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cost_lines_by_order" ON "cost_lines" USING btree ("work_order_id");--> statement-breakpoint
+CREATE INDEX "cost_lines_by_age" ON "cost_lines" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "cost_lines_not_approved" ON "cost_lines" USING btree ("org_id","status","created_at","id") WHERE "cost_lines"."status" <> 'approved';--> statement-breakpoint
+CREATE INDEX "cost_lines_by_part" ON "cost_lines" USING btree ("part_id") WHERE "cost_lines"."part_id" is not null;--> statement-breakpoint
+CREATE INDEX "cost_lines_returns" ON "cost_lines" USING btree ("return_of_id") WHERE "cost_lines"."return_of_id" is not null;--> statement-breakpoint
+CREATE INDEX "cost_lines_reimbursed" ON "cost_lines" USING btree ("org_id","decided_at","id") WHERE "cost_lines"."status" = 'approved' and "cost_lines"."paid_by_engineer";--> statement-breakpoint
+CREATE INDEX "cost_lines_warranty" ON "cost_lines" USING btree ("org_id","decided_at","id") WHERE "cost_lines"."status" = 'approved' and "cost_lines"."payer" = 'warranty';--> statement-breakpoint
+CREATE INDEX "cost_notes_by_order" ON "cost_notes" USING btree ("work_order_id");--> statement-breakpoint
+CREATE INDEX "cost_notes_by_age" ON "cost_notes" USING btree ("org_id","issued_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "statements_once" ON "statements" USING btree ("work_order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "statements_number" ON "statements" USING btree ("org_id","number" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "statements_by_age" ON "statements" USING btree ("org_id","issued_at","id");--> statement-breakpoint
+CREATE INDEX "statements_by_customer" ON "statements" USING btree ("customer_id","issued_at","id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "customers_search" ON "customers" USING gin ("search" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "equipment_serialNo_taken" ON "equipment" USING btree ("org_id",lower("serial_no"));--> statement-breakpoint

@@ -38,6 +38,9 @@ export const errorStatuses = {
   order_closed: 409,
 
   already_decided: 409,
+  cost_edited: 409,
+  too_many_costs: 409,
+  currency_in_use: 409,
   insufficient_stock: 409,
   return_exceeds_issue: 409,
 } as const;

@@ -1,6 +1,7 @@
 export * from './actions';
 export * from './auth';
 export * from './backups';
+export * from './costs';
 export * from './crud';
 export * from './customers';
 export * from './demo';
@@ -20,5 +21,6 @@ export * from './parts';
 export * from './reports';
 export * from './route';
 export * from './stock';
+export * from './settlement';
 export * from './system';
 export * from './users';

@@ -1,4 +1,5 @@
 export * from './attention';
+export * from './costs';
 export * from './dates';
 export * from './lifecycle';
 export * from './money';

@@ -89,6 +89,18 @@ export const errorMessages = {
     '该工单已关闭，无法再修改。',
   ],
   'error.already_decided': ['This has already been decided.', '该项已处理。'],
+  'error.cost_edited': [
+    'This line was edited meanwhile. Look at it again.',
+    '该明细已被修改，请重新查看。',
+  ],
+  'error.too_many_costs': [
+    'An order holds at most 500 cost lines.',
+    '一张工单最多 500 条费用明细。',
+  ],
+  'error.currency_in_use': [
+    'Costs are already recorded in the present currency, so it cannot change.',
+    '已有按当前币种记录的费用，无法更改币种。',
+  ],
   'error.insufficient_stock': ['Insufficient stock', '库存不足'],
   'error.return_exceeds_issue': [
     'No more can be returned than was issued.',

@@ -1,4 +1,5 @@
 import { commonMessages } from './common';
+import { costMessages } from './costs';
 import { errorMessages } from './errors';
 import { importMessages } from './imports';
 import { noticeMessages } from './notices';
@@ -10,6 +11,7 @@ import { validationMessages } from './validation';
 
 export const catalogues = [
   commonMessages,
+  costMessages,
   errorMessages,
   importMessages,
   noticeMessages,

@@ -1,0 +1,1 @@
+export { chargeIssuedPart, creditReturnedPart } from './store-lines';
