@@ -6,6 +6,7 @@ import { api } from './api';
 import { watchForeground, watchNetwork } from './network';
 import { tidyUp } from './offline/tidy-up';
 import type { Workspace } from './offline/workspace';
+import { listenToServer } from './push/listen';
 import { queryClient, refreshQueries } from './query-client';
 
 const SYNC_INTERVAL_MS = 60_000;
@@ -19,10 +20,20 @@ export async function syncNow(): Promise<void> {
   await workspace?.refresh();
 }
 
+/** The answer also shows whether the server is in reach and the sign-in still good. */
+function checkAccount(): void {
+  api(authRoutes.account).then(updateAccount).catch(ignore);
+}
+
 function catchUp(): void {
   if (!useSessionStore.getState().session) return;
-  api(authRoutes.account).then(updateAccount).catch(ignore);
+  checkAccount();
   void syncNow();
+}
+
+async function refreshEverything(): Promise<void> {
+  void useWorkspaceStore.getState().workspace?.refresh();
+  await refreshQueries();
 }
 
 function catchUpOnScreen(): void {
@@ -43,6 +54,7 @@ export function startDataLayer(): () => void {
   const stops = [
     () => clearInterval(timer),
     watchNetwork(() => void probeServer().then(syncNow)),
+    listenToServer({ onChanged: refreshEverything, onDropped: checkAccount }),
     watchForeground(catchUpOnScreen),
     onReconnect(catchUpOnScreen),
     useWorkspaceStore.subscribe(({ workspace }, before) => {

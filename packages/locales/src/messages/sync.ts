@@ -110,6 +110,8 @@ export const syncMessages = {
   'sync.edit': ['Edit {{label}}', '编辑“{{label}}”'],
   'sync.saveAndRetry': ['Save and send again', '保存并重新发送'],
   'sync.discard': ['Discard', '放弃'],
+  'sync.leaveEdit': ['Discard your changes?', '放弃所做的修改？'],
+  'inbox.more': ['Show older', '显示更早的通知'],
   'sync.discardOne': ['Discard {{label}}', '放弃“{{label}}”'],
   'sync.discardAll': ['Discard all', '全部放弃'],
   'sync.discardTitle_one': ['Discard this step?', '放弃此操作？'],

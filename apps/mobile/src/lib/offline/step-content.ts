@@ -42,3 +42,21 @@ export function noteTextOf(step: Step): string {
   const lines = linesOf(step);
   return lines.length > 0 ? `${step.label}: ${lines.join(' · ')}` : step.label;
 }
+
+/** Undefined for a kind of step that takes no photos. */
+export function photosOf(step: Step): string[] | undefined {
+  const keys = step.body?.photoKeys;
+  return Array.isArray(keys) ? keys.map(String) : undefined;
+}
+
+export function correctionsOf(
+  step: Step,
+  typed: Partial<Record<TypedField, string>>,
+  photoKeys: string[] | undefined
+): Pick<Step, 'body' | 'fileKeys'> {
+  const otherFiles = step.fileKeys.filter((key) => !photosOf(step)?.includes(key));
+  return {
+    body: { ...step.body, ...typed, ...(photoKeys && { photoKeys }) },
+    fileKeys: [...(photoKeys ?? []), ...otherFiles],
+  };
+}

@@ -1,0 +1,3 @@
+export { Photo, PhotoRow } from './Photo';
+export { PhotoSlots } from './PhotoSlots';
+export { StoredImage } from './StoredImage';
