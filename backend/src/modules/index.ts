@@ -4,6 +4,7 @@ import { backupsModule } from './backups/routes';
 import { customersModule } from './customers/routes';
 import { equipmentModule } from './equipment/routes';
 import { faultEntriesModule } from './fault-entries/routes';
+import { importsModule } from './imports/routes';
 import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { ordersModule } from './orders/routes';
@@ -26,4 +27,5 @@ export const modules: readonly Module[] = [
   notificationsModule,
   ordersModule,
   reportsModule,
+  importsModule,
 ];

@@ -27,7 +27,7 @@ export const importFields = {
     'lastInspectionDate',
     'active',
   ],
-  parts: ['code', 'name', 'category', 'unit', 'unitPrice', 'stock', 'minStock'],
+  parts: ['code', 'name', 'category', 'unit', 'unitPrice', 'stock', 'minStock', 'active'],
   'fault-entries': ['model', 'symptom', 'cause', 'fix', 'tags', 'recordId'],
 } as const satisfies Record<ImportKind, readonly string[]>;
 export type ImportField<Kind extends ImportKind = ImportKind> = (typeof importFields)[Kind][number];

@@ -2,6 +2,7 @@ import { commonMessages } from './common';
 import { costMessages } from './costs';
 import { errorMessages } from './errors';
 import { importMessages } from './imports';
+import { masterDataMessages } from './master-data';
 import { noticeMessages } from './notices';
 import { partMessages } from './parts';
 import { syncMessages } from './sync';
@@ -14,6 +15,7 @@ export const catalogues = [
   costMessages,
   errorMessages,
   importMessages,
+  masterDataMessages,
   noticeMessages,
   partMessages,
   syncMessages,

@@ -1,2 +1,2 @@
 export { keepFile, uploadFiles } from './local-files';
-export { openServerFile, printServerFile, shareServerFile } from './server-files';
+export { openServerFile, printServerFile, shareFile, shareServerFile } from './server-files';

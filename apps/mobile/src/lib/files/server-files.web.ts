@@ -14,6 +14,10 @@ function save(file: Download, fileName: string): void {
   Object.assign(document.createElement('a'), { href: addressOf(file), download: fileName }).click();
 }
 
+export function shareFile(file: Download, fileName: string): Promise<void> {
+  return Promise.resolve(save(file, fileName));
+}
+
 export const shareServerFile: ServerFileAction = async (route, input, fileName) => {
   save(await download(route, input), fileName);
 };

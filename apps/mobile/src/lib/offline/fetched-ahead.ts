@@ -1,6 +1,7 @@
 import {
   equipmentRoutes,
   faultEntryRoutes,
+  openStatuses,
   orderRoutes,
   routeUrl,
   type AnyRouteInput,
@@ -22,12 +23,17 @@ export function machineHistory(equipmentId: string): RouteInput<typeof orderRout
   return { query: { equipmentId, limit: 20 } };
 }
 
+export function openOrdersOf(equipmentId: string): RouteInput<typeof orderRoutes.list> {
+  return { query: { equipmentId, status: openStatuses.join() } };
+}
+
 /** For each of the engineer's orders, and again whenever its version changes. */
 export function readsForOrder(order: Order): (string | null)[] {
   const { equipmentId } = order;
   return [
     equipmentId && read(equipmentRoutes.get, { params: { id: equipmentId } }),
     equipmentId && read(orderRoutes.list, machineHistory(equipmentId)),
+    equipmentId && read(orderRoutes.list, openOrdersOf(equipmentId)),
   ];
 }
 

@@ -1,0 +1,48 @@
+import { importRoutes, listExportRoutes, type ImportKind } from '@after-sales/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Button, IconButton, Row, toast } from '@/components/ui';
+import { useCan } from '@/hooks/useCan';
+import { useIsDesk } from '@/hooks/useIsDesk';
+import { useT } from '@/hooks/useT';
+import { errorText } from '@/lib/api';
+import { shareServerFile } from '@/lib/files';
+
+export function useListExport(kind: ImportKind): { onPress: () => void; disabled: boolean } {
+  const t = useT();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () =>
+      shareServerFile(listExportRoutes[kind], {}, `${t(`import.kind.${kind}`)}.xlsx`),
+    onError: (error) => toast(errorText(error, t), 'error'),
+  });
+  return { onPress: () => mutate(), disabled: isPending };
+}
+
+/** For a list's header. Each button shows to those who may use it. */
+export function ImportExportActions({ kind }: { kind: ImportKind }): ReactElement {
+  const t = useT();
+  const can = useCan();
+  const desk = useIsDesk();
+  const exporting = useListExport(kind);
+  const actions = [
+    can(importRoutes[kind].access) &&
+      ({
+        icon: 'cloud-upload-outline',
+        label: t('import.action'),
+        href: `/imports?kind=${kind}`,
+      } as const),
+    can(listExportRoutes[kind].access) &&
+      ({ icon: 'download-outline', label: t('import.export'), ...exporting } as const),
+  ].filter((action) => action !== false);
+  return (
+    <Row gap={desk ? 'sm' : 'none'}>
+      {actions.map((action) =>
+        desk ? (
+          <Button key={action.icon} compact variant="outline" {...action} />
+        ) : (
+          <IconButton key={action.icon} {...action} />
+        )
+      )}
+    </Row>
+  );
+}
