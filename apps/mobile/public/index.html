@@ -8,6 +8,9 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#141414" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="icon" href="/app/icon-192.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
