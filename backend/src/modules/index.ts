@@ -9,6 +9,7 @@ import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { ordersModule } from './orders/routes';
 import { organisationModule } from './organisation/routes';
+import { recordsModule } from './records/routes';
 import { reportsModule } from './reports/routes';
 import { systemModule } from './system/routes';
 import { usersModule } from './users/routes';
@@ -27,5 +28,6 @@ export const modules: readonly Module[] = [
   notificationsModule,
   ordersModule,
   reportsModule,
+  recordsModule,
   importsModule,
 ];

@@ -18,6 +18,7 @@ export * from './orders';
 export * from './organisation';
 export * from './part-requests';
 export * from './parts';
+export * from './records';
 export * from './reports';
 export * from './route';
 export * from './stock';

@@ -80,6 +80,9 @@ function withoutInternals(event: OrderEvent): OrderEvent {
   return event.kind === 'dispatched' ? { ...shown, text: null } : shown;
 }
 
+export const eventsForCustomer = (events: OrderEvent[]): OrderEvent[] =>
+  events.filter(({ internal }) => !internal).map(withoutInternals);
+
 export const trackingUrlOf = (ctx: Context, token: string): string =>
   `${ctx.publicUrl()}/t/${token}`;
 
@@ -94,7 +97,7 @@ async function load(ctx: Context, reader: Reader, id: string, scope: Role): Prom
     return {
       ...order,
       trackingUrl,
-      events: order.events.filter(({ internal }) => !internal).map(withoutInternals),
+      events: eventsForCustomer(order.events),
       totals: { customerPays: totals.customerPays },
     };
   }

@@ -8,13 +8,17 @@ import { workOrders } from './tables';
 /** Up to this many machines or customers are named to the planner, which then uses their indexes. */
 const FEW = 100;
 
+/** The typed text as an order number or the start of one, if that is what it is. */
+export const orderNumberIn = (typed: string): string | undefined =>
+  /^WO-\d[\d-]*$/.exec(typed.normalize('NFKC').toUpperCase())?.[0];
+
 /** Orders whose number, own text, machine or customer matches what was typed. */
 export async function matchingOrders(
   ctx: Context,
   orgId: string,
   typed: string
 ): Promise<SQL | undefined> {
-  const number = /^WO-\d[\d-]*$/.exec(typed.normalize('NFKC').toUpperCase())?.[0];
+  const number = orderNumberIn(typed);
   if (number) return sql`${workOrders.number} like ${`${number}%`}`;
 
   const idsIn = (table: typeof equipment | typeof customers): SQL =>

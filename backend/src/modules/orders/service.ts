@@ -3,6 +3,7 @@ export { announceChange, appendEvent, lockOrder, markChanged } from './writes';
 export { orderCreated, stepTaken, type OrderActor, type StepTaken } from './hooks';
 export { listOrders } from './list';
 export { nextNumber } from './numbers';
-export { getOrder, readOrder, trackingUrlOf } from './read';
+export { orderNumberIn } from './search';
+export { eventsForCustomer, getOrder, readOrder, trackingUrlOf } from './read';
 export { mayReach, takeStep } from './steps';
 export { maySeeOrder, visibleOrders } from './visibility';

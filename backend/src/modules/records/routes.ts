@@ -1,0 +1,31 @@
+import { recordRoutes } from '@after-sales/contract';
+import type { Module } from '../../core/http/router';
+import { stepTaken } from '../orders/service';
+import { addAnnex } from './annexes';
+import { freezeRecord } from './freeze';
+import { verifyRecord } from './hash';
+import { getRecord, listRecords } from './read';
+
+export const recordsModule: Module = (router, ctx) => {
+  stepTaken.on(ctx, async ({ actor, step, order }) => {
+    if (step.kind === 'completed') await freezeRecord(ctx, actor, order.id);
+    if (step.kind === 'rated') {
+      const { timeliness, quality, attitude, comment: text } = step;
+      const shared = { timeliness, quality, attitude, text };
+      await addAnnex(ctx, actor, { workOrderId: order.id, kind: 'rating', shared });
+    }
+  });
+
+  router.handle(recordRoutes.list, ({ actor, query }) => listRecords(ctx, actor, query));
+  router.handle(recordRoutes.get, ({ actor, params }) => getRecord(ctx, actor, params.workOrderId));
+  router.handle(recordRoutes.verify, async ({ actor, params }) =>
+    verifyRecord(ctx, await getRecord(ctx, actor, params.workOrderId, 'internal'))
+  );
+  router.handle(recordRoutes.correct, async ({ actor, params: { workOrderId }, body }) => {
+    const { id, internal, ...content } = body;
+    await getRecord(ctx, actor, workOrderId);
+    const part = internal ? { internal: content } : { shared: content };
+    await addAnnex(ctx, actor, { id, workOrderId, kind: 'correction', ...part });
+    return getRecord(ctx, actor, workOrderId);
+  });
+};

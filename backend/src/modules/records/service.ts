@@ -1,0 +1,3 @@
+export { addAnnex } from './annexes';
+export { recordRowOf } from './freeze';
+export { getRecord } from './read';
