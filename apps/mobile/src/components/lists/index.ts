@@ -1,0 +1,3 @@
+export { DataList, type ActiveFilter } from './DataList';
+export { SearchBox } from './SearchBox';
+export type { Column } from './Table';

@@ -1,0 +1,89 @@
+import { describeIssues } from '@after-sales/locales';
+import { useRef, useState } from 'react';
+import {
+  get,
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { ApiError } from '@/lib/api';
+import { haptics } from '@/lib/haptics';
+import { newId } from '@/lib/ids';
+import { refreshQueries } from '@/lib/query-client';
+import { useT } from './useT';
+
+interface ApiFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: NoInfer<DefaultValues<Input>>;
+  /** `id` stays the same until a save succeeds, so that a retry cannot create a second item. */
+  onSubmit: (values: Output, context: { id: string }) => unknown;
+}
+
+/** What a form's frame needs to know of it. */
+export interface FormProgress {
+  submit: () => void;
+  saving: boolean;
+  dirty: boolean;
+  /** A refusal that belongs to no single field. */
+  error: unknown;
+}
+
+export type ApiForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> &
+  FormProgress;
+
+/** A form checked by a contract schema. A refusal shows beside its field and keeps what was typed. */
+export function useApiForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: ApiFormOptions<Input, Output>): ApiForm<Input, Output> {
+  const t = useT();
+  const id = useRef<string>(undefined);
+  const [error, setError] = useState<unknown>();
+  const form = useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver(values) {
+      const parsed = schema.safeParse(values, { reportInput: true });
+      if (parsed.success) return { values: parsed.data, errors: {} };
+      const errors: FieldErrors<Input> = {};
+      for (const [path, message] of Object.entries(describeIssues(parsed.error.issues, t))) {
+        set(errors, path || 'root', { type: 'invalid', message });
+      }
+      return { values: {}, errors };
+    },
+  });
+
+  async function save(values: Output): Promise<void> {
+    try {
+      await onSubmit(values, { id: (id.current ??= newId()) });
+      id.current = undefined;
+      void refreshQueries();
+    } catch (thrown) {
+      haptics.error();
+      const fields = Object.entries((thrown instanceof ApiError && thrown.fields) || {});
+      const shown = fields.filter(([name]) => get(form.control._fields, name));
+      for (const [name, message] of shown) {
+        form.setError(name as Path<Input>, { message }, { shouldFocus: true });
+      }
+      if (shown.length === 0) setError(fields[0]?.[1] ?? thrown);
+    }
+  }
+
+  const { isSubmitting, isDirty } = form.formState;
+  return {
+    ...form,
+    error,
+    saving: isSubmitting,
+    dirty: isDirty,
+    submit() {
+      if (isSubmitting) return;
+      setError(undefined);
+      void form.handleSubmit(save, haptics.error)();
+    },
+  };
+}
