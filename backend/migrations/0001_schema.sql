@@ -49,6 +49,7 @@ CREATE TABLE "cost_lines" (
 	"amount" numeric(16, 2) NOT NULL,
 	"note" text,
 	"receipt_key" uuid,
+	"engineer_id" uuid,
 	"paid_by_engineer" boolean DEFAULT false NOT NULL,
 	"payer" text NOT NULL,
 	"payer_reason" text,
@@ -396,6 +397,7 @@ ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" F
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_return_of_id_cost_lines_id_fk" FOREIGN KEY ("return_of_id") REFERENCES "public"."cost_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_engineer_id_users_id_fk" FOREIGN KEY ("engineer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_notes" ADD CONSTRAINT "cost_notes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -477,6 +479,7 @@ CREATE INDEX "work_orders_by_machine" ON "work_orders" USING btree ("equipment_i
 CREATE INDEX "work_orders_by_customer" ON "work_orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_orders_by_assignee" ON "work_orders" USING btree ("assignee_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_orders_open" ON "work_orders" USING btree ("org_id","created_at","id") WHERE "work_orders"."status" in ('new', 'dispatched', 'accepted', 'on_site', 'in_progress');--> statement-breakpoint
+CREATE INDEX "work_orders_unsettled" ON "work_orders" USING btree ("org_id","completed_at","id") WHERE "work_orders"."status" in ('completed', 'rated');--> statement-breakpoint
 CREATE INDEX "work_orders_by_planned_date" ON "work_orders" USING btree ("org_id","planned_date") WHERE "work_orders"."planned_date" is not null;--> statement-breakpoint
 CREATE INDEX "work_orders_follow_ups" ON "work_orders" USING btree ("follow_up_of_id") WHERE "work_orders"."follow_up_of_id" is not null;--> statement-breakpoint
 CREATE INDEX "work_orders_search" ON "work_orders" USING gin ("search");--> statement-breakpoint

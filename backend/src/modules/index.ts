@@ -1,6 +1,7 @@
 import type { Module } from '../core/http/router';
 import { authModule } from './auth/routes';
 import { backupsModule } from './backups/routes';
+import { costsModule } from './costs/routes';
 import { customersModule } from './customers/routes';
 import { equipmentModule } from './equipment/routes';
 import { faultEntriesModule } from './fault-entries/routes';
@@ -29,5 +30,6 @@ export const modules: readonly Module[] = [
   ordersModule,
   reportsModule,
   recordsModule,
+  costsModule,
   importsModule,
 ];

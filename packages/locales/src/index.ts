@@ -1,3 +1,4 @@
+export * from './cost-lines';
 export * from './formats';
 export * from './issues';
 export * from './translate';

@@ -1,11 +1,12 @@
 import type { CostNote, RouteBody, settlementRoutes } from '@after-sales/contract';
-import { balanceOf, exceeds, negated } from '@after-sales/rules';
+import { balanceOf, can, exceeds, negated, totalsOf } from '@after-sales/rules';
 import { and, eq } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { ownedRow } from '../../core/database/owned-rows';
 import { found, invalidField, Refusal } from '../../core/errors';
 import { newId } from '../../core/tokens';
 import { lockOrder, markChanged, nextNumber } from '../orders/service';
+import { addAnnex } from '../records/service';
 import { costLines, costNotes } from './tables';
 
 type NoteInput = RouteBody<typeof settlementRoutes.addNote>;
@@ -18,6 +19,17 @@ export function notesOf(ctx: Context, workOrderId: string): Promise<CostNote[]> 
     .from(costNotes)
     .where(eq(costNotes.workOrderId, workOrderId))
     .orderBy(costNotes.issuedAt, costNotes.id);
+}
+
+/** Customers never learn of a note on the company's own account. */
+export async function getNote(ctx: Context, actor: Actor, id: string): Promise<CostNote> {
+  const onTheirAccount = can(actor.role, 'cost.read') ? undefined : eq(costNotes.payer, 'customer');
+  return found(
+    await ctx.db
+      .select()
+      .from(costNotes)
+      .where(and(ownedRow(costNotes, actor, id), onTheirAccount))
+  );
 }
 
 /** What a payer still carries in a category of a settled order. */
@@ -50,6 +62,13 @@ export async function issueNote(ctx: Context, actor: Actor, input: NoteInput): P
       .returning(),
     'id_taken'
   );
+  await addAnnex(ctx, actor, {
+    id: note.id,
+    workOrderId: note.workOrderId,
+    kind: `${note.kind}_note`,
+    internal: note.payer !== 'customer',
+    content: { number: note.number, reason: note.reason, ...totalsOf([note]) },
+  });
   return note;
 }
 

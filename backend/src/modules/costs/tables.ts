@@ -52,6 +52,8 @@ export const costLines = pgTable(
     amount: money().notNull(),
     note: text(),
     receiptKey: uuid(),
+    /** Whose work the line is about: its author, or the assignee when the office wrote it. */
+    engineerId: uuid().references(() => users.id),
     paidByEngineer: boolean().notNull().default(false),
     payer: text().$type<Payer>().notNull(),
     payerReason: text(),

@@ -28,7 +28,8 @@ const events = sql<OrderEvent[]>`(
   ) order by e.effective_at, e.sequence)
   from order_events e where e.work_order_id = ${workOrders.id})`;
 
-const costs = sql<Required<Order['totals']> & { pending: number }>`(
+/** A row of `work_orders`' approved totals, and how many of its lines are pending. */
+export const costTotals = sql<Required<Order['totals']> & { pending: number }>`(
   select json_build_object(
     'total', coalesce(sum(amount) filter (where status = 'approved'), 0.00)::text,
     'customerPays', coalesce(
@@ -57,7 +58,7 @@ const selectOrder = prepared((db, viewerRole: Role) =>
       assignee: { id: users.id, name: users.name, phone: users.phone },
       rating: getTableColumns(ratings),
       events,
-      costs,
+      costs: costTotals,
       followUpOf: sql<Order['followUpOf']>`(select ${link} from ${workOrders} linked
         where linked.id = ${workOrders.followUpOfId})`,
       followUps: sql<Order['followUps']>`(

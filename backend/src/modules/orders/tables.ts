@@ -34,6 +34,7 @@ import { users } from '../users/tables';
 
 /** Spelled out, because the planner only uses a partial index for constants. */
 export const OPEN_STATUSES = sql.raw(`('${openStatuses.join("', '")}')`);
+export const UNSETTLED_STATUSES = sql.raw(`('completed', 'rated')`);
 
 export const workOrders = pgTable(
   'work_orders',
@@ -86,6 +87,9 @@ export const workOrders = pgTable(
     index('work_orders_open')
       .on(table.orgId, table.createdAt, table.id)
       .where(sql`${table.status} in ${OPEN_STATUSES}`),
+    index('work_orders_unsettled')
+      .on(table.orgId, table.completedAt, table.id)
+      .where(sql`${table.status} in ${UNSETTLED_STATUSES}`),
     index('work_orders_by_planned_date')
       .on(table.orgId, table.plannedDate)
       .where(sql`${table.plannedDate} is not null`),

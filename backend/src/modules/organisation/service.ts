@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../../core/context';
 import { found } from '../../core/errors';
+import { createHook } from '../../core/hooks';
 import { newId } from '../../core/tokens';
 import { organisations } from './tables';
 
@@ -24,11 +25,17 @@ export async function createOrganisation(
   return found(await ctx.db.insert(organisations).values(values).returning());
 }
 
+/** Modules that hold amounts refuse the change. */
+export const currencyChanging = createHook<{ orgId: string }>();
+
 export async function updateOrganisation(
   ctx: Context,
   id: string,
   changes: Partial<OrganisationInput>
 ): Promise<Organisation> {
+  if (changes.currency && changes.currency !== (await getOrganisation(ctx, id)).currency) {
+    await currencyChanging.run(ctx, { orgId: id });
+  }
   return found(
     await ctx.db
       .update(organisations)

@@ -58,6 +58,7 @@ export const costMessages = {
   'statement.notInvoice': ['This document is not a tax invoice.', '本单据不作为税务发票。'],
   'costNote.credit': ['Credit note', '冲减单'],
   'costNote.debit': ['Debit note', '补收单'],
+  'costNote.corrects': ['Correction to statement {{number}}', '对结算单 {{number}} 的更正'],
 
   'costReport.customers': ['Customer statement', '客户对账单'],
   'costReport.reimbursements': ['Engineer reimbursements', '工程师报销'],
@@ -80,6 +81,10 @@ export const costMessages = {
   'validation.fixedByStore': [
     'The store fixed this at issue. Return parts to change it.',
     '该值已在出库时确定，如需更改请办理退库。',
+  ],
+  'validation.noEngineer': [
+    'This order has no engineer to pay back.',
+    '该工单尚无工程师，无法报销。',
   ],
   'validation.payerReason': ['Say why someone else pays.', '请说明变更承担方的原因。'],
   'validation.creditTooLarge': [

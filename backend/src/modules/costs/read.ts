@@ -1,0 +1,111 @@
+import type { CostLine, costLineRoutes, OrderCosts, Page, RouteQuery } from '@after-sales/contract';
+import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import type { Actor, Context } from '../../core/context';
+import { filterBy } from '../../core/database/filters';
+import { keyset } from '../../core/database/keyset';
+import { found } from '../../core/errors';
+import { customers } from '../customers/tables';
+import { matchingOrders, visibleOrders } from '../orders/service';
+import { workOrders } from '../orders/tables';
+import { notesOf } from './notes';
+import { defaultPayerOf } from './payer';
+import { costLines, statements } from './tables';
+
+interface OrderFilters {
+  q?: string;
+  customerId?: string;
+  assigneeId?: string;
+}
+
+/** The filters that every list of the settlement screen shares, on `work_orders`. */
+export async function orderFilters(
+  ctx: Context,
+  actor: Actor,
+  { q, customerId, assigneeId }: OrderFilters
+): Promise<SQL | undefined> {
+  return and(
+    filterBy(workOrders.customerId, customerId),
+    filterBy(workOrders.assigneeId, assigneeId),
+    q ? await matchingOrders(ctx, actor.orgId, q) : undefined
+  );
+}
+
+/** Engineers keep sight of what they wrote after the order goes to someone else. */
+function visibleLines(actor: Actor): SQL | undefined {
+  return and(
+    eq(costLines.orgId, actor.orgId),
+    actor.role === 'engineer'
+      ? or(eq(costLines.createdBy, actor.id), and(visibleOrders(actor)))
+      : undefined
+  );
+}
+
+function selectLines(ctx: Context, key = { sortKey: sql<string>`''`.as('sort_key') }) {
+  return ctx.db
+    .select({
+      ...getTableColumns(costLines),
+      ...key,
+      orderNumber: workOrders.number,
+      customerName: customers.name,
+      createdByName: sql<string>`(select name from users where id = ${costLines.createdBy})`,
+      decidedByName: sql<string | null>`(select name from users where id = ${costLines.decidedBy})`,
+    })
+    .from(costLines)
+    .innerJoin(workOrders, eq(workOrders.id, costLines.workOrderId))
+    .innerJoin(customers, eq(customers.id, workOrders.customerId));
+}
+
+export async function listLines(
+  ctx: Context,
+  actor: Actor,
+  query: RouteQuery<typeof costLineRoutes.list>
+): Promise<Page<CostLine>> {
+  const page = keyset(query, costLines.id, { createdAt: costLines.createdAt });
+  const rows = await selectLines(ctx, page.key)
+    .where(
+      and(
+        visibleLines(actor),
+        filterBy(costLines.workOrderId, query.workOrderId),
+        filterBy(costLines.partId, query.partId),
+        filterBy(costLines.status, query.status),
+        filterBy(costLines.category, query.category),
+        filterBy(costLines.payer, query.payer),
+        await orderFilters(ctx, actor, query),
+        page.after
+      )
+    )
+    .orderBy(...page.order)
+    .limit(page.limit);
+  return page.of(rows);
+}
+
+export async function getLine(ctx: Context, actor: Actor, id: string): Promise<CostLine> {
+  return found(await selectLines(ctx).where(and(eq(costLines.id, id), visibleLines(actor))));
+}
+
+export function linesOf(ctx: Context, workOrderId: string): Promise<CostLine[]> {
+  return selectLines(ctx)
+    .where(eq(costLines.workOrderId, workOrderId))
+    .orderBy(costLines.createdAt, costLines.id);
+}
+
+export async function getOrderCosts(ctx: Context, actor: Actor, id: string): Promise<OrderCosts> {
+  const { statement, ...order } = found(
+    await ctx.db
+      .select({
+        type: workOrders.type,
+        createdAt: workOrders.createdAt,
+        equipmentId: workOrders.equipmentId,
+        statement: statements,
+      })
+      .from(workOrders)
+      .leftJoin(statements, eq(statements.workOrderId, workOrders.id))
+      .where(and(eq(workOrders.id, id), visibleOrders(actor)))
+  );
+  return {
+    statement,
+    lines: await linesOf(ctx, id),
+    notes: statement ? await notesOf(ctx, id) : [],
+    defaultPayer: await defaultPayerOf(ctx, actor, order),
+  };
+}

@@ -1,0 +1,164 @@
+import {
+  ageBands,
+  type CostLine,
+  type CostReportKind,
+  type CostReportQuery,
+} from '@after-sales/contract';
+import { calendarDateAt, plusDays, startOfCalendarDate } from '@after-sales/rules';
+import { and, sql, type SQL } from 'drizzle-orm';
+import type { Actor } from '../../core/context';
+import { UNSETTLED_STATUSES } from '../orders/tables';
+
+interface OrderFacts {
+  orderNumber: string;
+  customer: string;
+  model: string | null;
+  serialNo: string | null;
+  date: string;
+  amount: string;
+}
+
+/** An approved line, or a credit or debit note, whose `document` is then its own number. */
+export type ChargeRow = OrderFacts &
+  Pick<CostLine, 'id' | 'category' | 'rate' | 'label' | 'returnOfId' | 'receiptKey' | 'note'> & {
+    noteKind: 'credit' | 'debit' | null;
+    document: string | null;
+    engineer: string | null;
+    quantity: string;
+    unitPrice: string;
+  };
+
+export type UnsettledRow = OrderFacts & {
+  id: string;
+  engineer: string | null;
+  ageDays: number;
+  pendingLines: number;
+  customerPays: string;
+};
+
+/**
+ * One kind of a report's rows. The summary groups them and the export pages through them, both
+ * from this same description, so the two cannot disagree.
+ */
+export interface Source {
+  /** The table that is dated and paged, and what it is called in the other parts. */
+  table: SQL;
+  alias: SQL;
+  /** Conditions on that table alone. */
+  where: SQL | undefined;
+  at: SQL;
+  /** What the amount and the group need. These are left joins, which keep every paged row. */
+  joins: SQL;
+  amount: SQL;
+  orderId: SQL;
+  group: SQL;
+  /** What only the export needs. */
+  detailJoins: SQL;
+  details: SQL;
+}
+
+const { raw } = sql;
+
+const ORDER_FACTS = `o.number as "orderNumber", c.name as customer, m.model, m.serial_no as "serialNo"`;
+const FROZEN_FACTS = `s.order_number as "orderNumber", s.customer_name as customer, s.model,
+  s.serial_no as "serialNo"`;
+const LINE_FACTS = `l.id, l.category, l.rate, l.label, l.return_of_id as "returnOfId",
+  l.receipt_key as "receiptKey", l.note, l.quantity, l.unit_price as "unitPrice"`;
+const NOTE_FACTS = `n.id, n.category, n.kind as "noteKind", n.number as document, n.reason as note,
+  sign(n.amount)::int::text as quantity, abs(n.amount) as "unitPrice"`;
+
+const ENGINEER = 'coalesce(l.engineer_id, l.created_by)';
+const withOrder = (alias: string): string =>
+  `left join work_orders o on o.id = ${alias}.work_order_id`;
+const WITH_MACHINE = 'left join equipment m on m.id = o.equipment_id';
+const WITH_CUSTOMER = 'left join customers c on c.id = o.customer_id';
+/** No model is blank, so this cannot be mistaken for one. */
+export const NO_MACHINE = '(none)';
+const MODEL = raw(`coalesce(m.model, '${NO_MACHINE}')`);
+
+const statementLines: Source = {
+  table: raw('statements'),
+  alias: raw('s'),
+  where: undefined,
+  at: raw('s.issued_at'),
+  joins: raw(`left join cost_lines l
+    on l.work_order_id = s.work_order_id and l.status = 'approved' and l.payer = 'customer'`),
+  amount: raw('l.amount'),
+  orderId: raw('s.work_order_id'),
+  group: raw('s.customer_id'),
+  detailJoins: raw(''),
+  details: raw(`${LINE_FACTS}, ${FROZEN_FACTS}, s.number as document,
+    s.details ->> 'engineerName' as engineer`),
+};
+
+const notes = (payer: string, group: SQL): Source => ({
+  table: raw('cost_notes'),
+  alias: raw('n'),
+  where: sql`n.payer = ${payer}`,
+  at: raw('n.issued_at'),
+  joins: raw(`${withOrder('n')} ${WITH_MACHINE}`),
+  amount: raw('n.amount'),
+  orderId: raw('n.work_order_id'),
+  group,
+  detailJoins: raw('left join statements s on s.work_order_id = n.work_order_id'),
+  details: raw(`${NOTE_FACTS}, ${FROZEN_FACTS}, s.details ->> 'engineerName' as engineer`),
+});
+
+const approvedLines = (condition: string, group: SQL): Source => ({
+  table: raw('cost_lines'),
+  alias: raw('l'),
+  where: raw(`l.status = 'approved' and ${condition}`),
+  at: raw('l.decided_at'),
+  joins: raw(`${withOrder('l')} ${WITH_MACHINE}`),
+  amount: raw('l.amount'),
+  orderId: raw('l.work_order_id'),
+  group,
+  detailJoins: raw(`${WITH_CUSTOMER} left join statements s on s.work_order_id = l.work_order_id
+    left join users u on u.id = coalesce(l.engineer_id, o.assignee_id, l.created_by)`),
+  details: raw(`${LINE_FACTS}, ${ORDER_FACTS}, s.number as document, u.name as engineer`),
+});
+
+function unsettledOrders({ timeZone }: Actor, now: Date): Source {
+  const today = calendarDateAt(now, timeZone);
+  const age = sql`${today}::date - (o.completed_at at time zone ${timeZone})::date`;
+  const bands = [...ageBands]
+    .reverse()
+    .map((band) => sql`when ${age} >= ${parseInt(band)} then ${band}`);
+  return {
+    table: raw('work_orders'),
+    alias: raw('o'),
+    where: sql`o.status in ${UNSETTLED_STATUSES}`,
+    at: raw('o.completed_at'),
+    joins: raw(`left join lateral (select
+      coalesce(sum(amount) filter (where status = 'approved'), 0.00) as total,
+      coalesce(sum(amount) filter (where status = 'approved' and payer = 'customer'), 0.00) as due,
+      count(*) filter (where status = 'pending') as pending
+      from cost_lines where work_order_id = o.id) costs on true`),
+    amount: raw('costs.total'),
+    orderId: raw('o.id'),
+    group: sql`case ${sql.join(bands, raw(' '))} else ${ageBands[0]} end`,
+    detailJoins: raw(`${WITH_MACHINE} ${WITH_CUSTOMER} left join users u on u.id = o.assignee_id`),
+    details: sql`o.id, ${raw(ORDER_FACTS)}, u.name as engineer, ${age} as "ageDays",
+      costs.pending as "pendingLines", costs.due as "customerPays"`,
+  };
+}
+
+/** The report's rows within its range of days, for the caller's organisation. */
+export function sourcesOf(actor: Actor, now: Date, { kind, from, to }: CostReportQuery): Source[] {
+  const sources: Record<CostReportKind, () => Source[]> = {
+    customers: () => [statementLines, notes('customer', raw('o.customer_id'))],
+    reimbursements: () => [approvedLines('l.paid_by_engineer', raw(ENGINEER))],
+    warranty: () => [approvedLines(`l.payer = 'warranty'`, MODEL), notes('warranty', MODEL)],
+    unsettled: () => [unsettledOrders(actor, now)],
+  };
+  const startOf = (date: string): string => startOfCalendarDate(date, actor.timeZone);
+  return sources[kind]().map((source) => ({
+    ...source,
+    where: and(
+      sql`${source.alias}.org_id = ${actor.orgId}`,
+      source.where,
+      from ? sql`${source.at} >= ${startOf(from)}` : undefined,
+      to ? sql`${source.at} < ${startOf(plusDays(to, 1))}` : undefined
+    ),
+  }));
+}
