@@ -11,6 +11,7 @@ import { notificationsModule } from './notifications/routes';
 import { ordersModule } from './orders/routes';
 import { organisationModule } from './organisation/routes';
 import { recordsModule } from './records/routes';
+import { partsModule } from './parts/routes';
 import { reportsModule } from './reports/routes';
 import { systemModule } from './system/routes';
 import { usersModule } from './users/routes';
@@ -29,6 +30,7 @@ export const modules: readonly Module[] = [
   notificationsModule,
   ordersModule,
   reportsModule,
+  partsModule,
   recordsModule,
   costsModule,
   importsModule,
