@@ -40,8 +40,8 @@ export async function callServer<Reply>(
   } catch (error) {
     const code = error instanceof ApiError && error.code;
     if (code === 'signed_out') markExpired(connection.token);
-    if (code === 'offline') noteReachable(false);
-    if (code === 'timeout' || code === 'bad_reply') void probeServer();
+    // One failing request is not proof, and going offline and back would send it again at once.
+    if (code === 'offline' || code === 'timeout' || code === 'bad_reply') void probeServer();
     throw error;
   }
 }

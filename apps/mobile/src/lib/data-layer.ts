@@ -32,7 +32,9 @@ function catchUp(): void {
 }
 
 async function refreshEverything(): Promise<void> {
-  void useWorkspaceStore.getState().workspace?.refresh();
+  const { workspace } = useWorkspaceStore.getState();
+  // A draining queue causes most changes itself, and refreshes once it is done.
+  if (workspace && !workspace.sender.status.getState().sending) void workspace.refresh();
   await refreshQueries();
 }
 

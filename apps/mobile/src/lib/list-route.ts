@@ -16,5 +16,5 @@ export async function fetchPage<R extends ListRoute>(
 ): Promise<RouteReply<R> & Page<ListItem<R>>> {
   const parts = input as AnyRouteInput | undefined;
   const paged = { ...parts, query: { ...parts?.query, ...paging } } as RouteInput<R>;
-  return (await api(route, paged, { signal })) as RouteReply<R> & Page<ListItem<R>>;
+  return await api(route, paged, { signal });
 }

@@ -1,6 +1,7 @@
 import { systemRoutes } from '@after-sales/contract';
 import { create } from 'zustand';
 import { exchange, readJson } from '@/lib/http';
+import { inRounds } from '@/lib/rounds';
 import { useSessionStore } from './session.store';
 
 const PROBE_TIMEOUT_MS = 8000;
@@ -17,7 +18,7 @@ export function noteReachable(online: boolean): void {
   if (!online) nextProbe = setTimeout(() => void probeServer(), PROBE_INTERVAL_MS);
 }
 
-export async function probeServer(): Promise<void> {
+export const probeServer = inRounds(async () => {
   const { serverUrl } = useSessionStore.getState();
   if (!serverUrl) return;
   const request = { ...systemRoutes.health, timeoutMs: PROBE_TIMEOUT_MS };
@@ -25,7 +26,7 @@ export async function probeServer(): Promise<void> {
     () => noteReachable(true),
     () => noteReachable(false)
   );
-}
+});
 
 export function onReconnect(listener: () => void): () => void {
   return useConnectionStore.subscribe(({ online }) => {

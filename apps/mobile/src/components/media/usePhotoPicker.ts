@@ -2,7 +2,9 @@ import type { MessageKey } from '@after-sales/locales';
 import { useEffect, useRef, useState } from 'react';
 import { compressPhoto } from '@/lib/files/compress-photo';
 import { keepBytes } from '@/lib/files/local-files';
+import { trackPhotos } from '@/lib/files/photos-in-progress';
 import { pickPhotos, type PhotoSource } from '@/lib/files/pick-photos';
+import type { PickedFile } from '@/lib/picked-file.types';
 
 interface PhotoPicker {
   add: (source: PhotoSource) => Promise<void>;
@@ -31,8 +33,10 @@ export function usePhotoPicker(
     if (picked === null) setProblem('photo.cameraDenied');
     if (!picked) return;
     if (picked.length > room) setProblem('photo.tooMany');
+    await trackPhotos(prepare(picked.slice(0, room)));
+  }
 
-    const files = picked.slice(0, room);
+  async function prepare(files: PickedFile[]): Promise<void> {
     setPreparing(files.length);
     for (const file of files) {
       const jpeg = await compressPhoto(file).catch(() => setProblem('photo.unreadable'));

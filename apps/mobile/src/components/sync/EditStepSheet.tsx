@@ -1,12 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextBox, useAskBeforeLeaving } from '@/components/forms';
 import { PhotoSlots } from '@/components/media';
-import { Button, confirm, Sheet, Stack, Text } from '@/components/ui';
-import { colors, radii, sizes, space, typography } from '@/constants/theme';
+import { Button, Sheet } from '@/components/ui';
 import type { Step } from '@/db/stored.schema';
 import { useT } from '@/hooks/useT';
-import { correctionsOf, photosOf, typedValuesOf } from '@/lib/offline/step-content';
+import {
+  correctionsOf,
+  photosOf,
+  typedValuesOf,
+  type TypedField,
+} from '@/lib/offline/step-content';
 import { useQueueActions } from './useQueueActions';
+
+const controls: Partial<Record<TypedField, { keypad: 'decimal' | 'text' }>> = {
+  quantity: { keypad: 'decimal' },
+  unitPrice: { keypad: 'decimal' },
+  signerName: { keypad: 'text' },
+};
 
 interface EditStepSheetProps {
   step: Step;
@@ -25,43 +35,27 @@ export function EditStepSheet({ step, onClose }: EditStepSheetProps): ReactEleme
       await queue.retry(step, correctionsOf(step, typed, photos));
       onClose();
     });
-  async function leave(): Promise<void> {
-    const question = { title: t('sync.leaveEdit'), confirmLabel: t('sync.discard'), danger: true };
-    if (Object.keys(typed).length === 0 || (await confirm(question))) onClose();
-  }
+  const dirty = Object.keys(typed).length > 0 || photos?.join() !== photosOf(step)?.join();
+  const leave = useAskBeforeLeaving(dirty, onClose);
 
   return (
     <Sheet
       title={step.label}
       subtitle={step.refusal?.message}
-      onClose={() => void leave()}
+      onClose={leave}
       footer={<Button label={t('sync.saveAndRetry')} loading={busy} onPress={save} />}
     >
       {typedValuesOf(step).map(([field, value]) => (
-        <Stack key={field} gap="xs">
-          <Text variant="monoLabel">{t(`sync.field.${field}`)}</Text>
-          <TextInput
-            aria-label={t(`sync.field.${field}`)}
-            multiline
-            value={typed[field] ?? value}
-            onChangeText={(text) => setTyped({ ...typed, [field]: text })}
-            style={styles.input}
-          />
-        </Stack>
+        <TextBox
+          key={field}
+          label={t(`sync.field.${field}`)}
+          {...(controls[field] ?? { multiline: true })}
+          value={typed[field] ?? value}
+          error={step.refusal?.fields?.[field]}
+          onChange={(text) => setTyped({ ...typed, [field]: text })}
+        />
       ))}
       {photos && <PhotoSlots value={photos} onChange={setPhotos} onBusyChange={setBusy} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    ...typography.body,
-    minHeight: sizes.field,
-    padding: space.md,
-    color: colors.text,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
-});
