@@ -1,6 +1,7 @@
 export * from './actions';
 export * from './auth';
 export * from './backups';
+export * from './checklists';
 export * from './costs';
 export * from './crud';
 export * from './customers';
@@ -24,4 +25,6 @@ export * from './route';
 export * from './stock';
 export * from './settlement';
 export * from './system';
+export * from './task-reports';
+export * from './task-results';
 export * from './users';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { blankable, calendarDate, id, instant, photoKeys, text, wholeNumber } from './fields';
+import { taskReportSchema } from './task-reports';
 
 export const eventKinds = [
   'created',
@@ -93,6 +94,8 @@ export const eventInputSchemas = {
     signatureKey: blankable(id),
     signerName: blankable(text(1, 100)),
     noSignatureReason: blankable(text(1, 300)),
+    /** Without it, the last saved draft becomes the order's report. */
+    report: taskReportSchema.optional(),
   }),
   rated: eventInput('rated', ratingInputSchema.shape),
   cancelled: eventInput('cancelled', reason),

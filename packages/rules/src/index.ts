@@ -5,4 +5,5 @@ export * from './lifecycle';
 export * from './money';
 export * from './order-changes';
 export * from './permissions';
+export * from './task-types';
 export * from './visits';

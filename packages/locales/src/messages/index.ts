@@ -7,6 +7,7 @@ import { noticeMessages } from './notices';
 import { partMessages } from './parts';
 import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
+import { taskTypeMessages } from './task-types';
 import { termMessages } from './terms';
 import { validationMessages } from './validation';
 
@@ -20,6 +21,7 @@ export const catalogues = [
   partMessages,
   syncMessages,
   publicPageMessages,
+  taskTypeMessages,
   termMessages,
   validationMessages,
 ] as const;
