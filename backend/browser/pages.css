@@ -1,4 +1,6 @@
 /* The app's look for the public pages. Old in-app browsers lack grid and flex gaps. */
+@import './record.css';
+
 :root {
   color-scheme: dark;
   --page: #141414;

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import {
   publicPageRoutes as routes,
   ratingInputSchema,
+  recordRoutes,
   reportInputSchema,
 } from '@after-sales/contract';
 import { calendarDateAt } from '@after-sales/rules';
@@ -14,6 +15,7 @@ import { parseInput, type Module } from '../core/http/router';
 import { sendFile } from '../core/http/send-file';
 import { randomToken } from '../core/tokens';
 import { getFile, sendMedia } from '../modules/media/service';
+import { getRecord, recordDocument, sendRecordPdf } from '../modules/records/service';
 import {
   findReportedMachine,
   findTracked,
@@ -24,6 +26,7 @@ import {
 } from '../modules/reports/service';
 import { builtFile } from '../paths';
 import { DeadEndPage, readerOf, sendPage, type Reader } from './layout';
+import { RecordPage } from './record-page';
 import { ReportPage } from './report-page';
 import { entriesOf, TrackingPage } from './tracking-page';
 
@@ -118,6 +121,31 @@ export const publicPagesModule: Module = (router, ctx) => {
         const attempt = { values: Object.fromEntries(typed) as Record<string, string>, error };
         return sendPage(reply, <TrackingPage {...{ reader, token, tracked, attempt }} />, status);
       }
+    });
+  });
+
+  /** A repeat report's link opens no record. */
+  const recordBehind = async (token: string) => {
+    const { holder, order, organisation, repeat } = await findTracked(ctx, token);
+    if (repeat) throw new Refusal('not_found');
+    return { organisation, record: await getRecord(ctx, holder, order.id) };
+  };
+
+  router.handle(recordRoutes.linkPage, (call) => {
+    const { token } = call.params;
+    const reader = readerOf(call);
+    return orDeadEnd(call.reply, reader, async () => {
+      const { organisation, record } = await recordBehind(token);
+      const document = recordDocument(record, reader.language);
+      return sendPage(call.reply, <RecordPage {...{ reader, token, organisation, document }} />);
+    });
+  });
+
+  router.handle(recordRoutes.linkPdf, (call) => {
+    const reader = readerOf(call);
+    return orDeadEnd(call.reply, reader, async () => {
+      const { record } = await recordBehind(call.params.token);
+      return sendRecordPdf(ctx, call.reply, record, reader.language);
     });
   });
 

@@ -1,11 +1,12 @@
 /** @jsxImportSource preact */
 import { openStatuses, type OrderEvent } from '@after-sales/contract';
-import { formatsFor, type Translate } from '@after-sales/locales';
+import { dotted, eventTitle, formatsFor, type Translate } from '@after-sales/locales';
 import { isFinished, isOpen } from '@after-sales/rules';
 import type { VNode } from 'preact';
 import type { Tracked } from '../modules/reports/service';
 import { Fact, Layout, type Reader } from './layout';
 import { GivenRating, RatingForm, type RatingAttempt } from './rating-form';
+import { PhotoLinks, RecordLinks } from './record-page';
 
 const STAGES: readonly string[] = [...openStatuses, 'completed'];
 
@@ -18,16 +19,13 @@ interface TrackingPageProps {
 
 type Entry = Pick<OrderEvent, 'at' | 'text' | 'photoKeys'> & { title: string };
 
-function titleOf(event: OrderEvent, t: Translate): string {
-  if (event.contactName)
-    return t(event.kind === 'created' ? 'event.reported' : 'event.reportedAgain');
-  if (event.remote) return t('event.remoteCheckIn');
-  return [t(`event.${event.kind}`), event.assigneeName].filter(Boolean).join(' · ');
-}
-
 /** What the link may show: the customer's timeline, or a repeat report alone. */
 export function entriesOf({ order, repeat }: Tracked, t: Translate): Entry[] {
-  if (!repeat) return order.events.map((event) => ({ ...event, title: titleOf(event, t) }));
+  if (!repeat)
+    return order.events.map((event) => ({
+      ...event,
+      title: dotted(eventTitle(event, t), event.assigneeName),
+    }));
   const { createdAt: at, description: text, photoKeys } = repeat;
   return [{ at, text, photoKeys, title: t('event.reported') }];
 }
@@ -70,7 +68,8 @@ function StatusCard({ reader: { t, language }, tracked }: TrackingPageProps): VN
   );
 }
 
-function Timeline({ reader: { t, language }, token, tracked }: TrackingPageProps): VNode {
+function Timeline({ reader, token, tracked }: TrackingPageProps): VNode {
+  const { t, language } = reader;
   const { dateTime } = formatsFor(language, tracked.organisation);
   return (
     <ol class="timeline">
@@ -81,15 +80,7 @@ function Timeline({ reader: { t, language }, token, tracked }: TrackingPageProps
             <b>{title}</b>
             <time datetime={at}>{dateTime(at)}</time>
             {text && <p class="typed">{text}</p>}
-            {photoKeys.map((key, index) => (
-              <a class="photo" href={`/t/${token}/photos/${key}`}>
-                <img
-                  src={`/t/${token}/photos/${key}?thumbnail=true`}
-                  alt={t('trackingPage.photo', { number: index + 1 })}
-                  loading="lazy"
-                />
-              </a>
-            ))}
+            <PhotoLinks reader={reader} token={token} keys={photoKeys} />
           </li>
         ))}
     </ol>
@@ -124,6 +115,7 @@ export function TrackingPage(props: TrackingPageProps): VNode {
       {!repeat && !order.rating && isFinished(order.status) && (
         <RatingForm reader={reader} attempt={attempt} />
       )}
+      {!repeat && isFinished(order.status) && <RecordLinks reader={reader} token={props.token} />}
       <h2>{t(repeat ? 'trackingPage.yourReport' : 'trackingPage.timeline')}</h2>
       <Timeline {...props} />
     </Layout>

@@ -1,4 +1,5 @@
 export * from './cost-lines';
 export * from './formats';
 export * from './issues';
+export * from './records';
 export * from './translate';

@@ -1,4 +1,4 @@
-import type { Language } from '@after-sales/contract';
+import type { Language, Organisation } from '@after-sales/contract';
 
 export type Tone = 'good' | 'warning' | 'bad' | 'muted';
 
@@ -63,4 +63,20 @@ export interface PrintDocument {
 
 export function spelledOut(cell: Cell): Exclude<Cell, string> {
   return typeof cell === 'string' ? { text: cell } : cell;
+}
+
+export function letterheadOf(
+  organisation: Pick<Organisation, 'name' | 'address' | 'servicePhone'>
+): PrintDocument['letterhead'] {
+  return { name: organisation.name, lines: [organisation.address, organisation.servicePhone] };
+}
+
+/** The blocks under a heading, or nothing if there are none. */
+export function section(heading: string, blocks: Block[]): Block[] {
+  return blocks.length > 0 ? [{ kind: 'heading', text: heading }, ...blocks] : [];
+}
+
+/** A table, or nothing if it has no rows. */
+export function tableOf(columns: Column[], rows: Cell[][]): Block[] {
+  return rows.length > 0 ? [{ kind: 'table', columns, rows }] : [];
 }

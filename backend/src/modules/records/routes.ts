@@ -4,7 +4,8 @@ import { stepTaken } from '../orders/service';
 import { addAnnex } from './annexes';
 import { freezeRecord } from './freeze';
 import { verifyRecord } from './hash';
-import { getRecord, listRecords } from './read';
+import { sendRecordPdf } from './pdf';
+import { copyFor, getRecord, listRecords } from './read';
 
 export const recordsModule: Module = (router, ctx) => {
   stepTaken.on(ctx, async ({ actor, step, order }) => {
@@ -18,6 +19,10 @@ export const recordsModule: Module = (router, ctx) => {
 
   router.handle(recordRoutes.list, ({ actor, query }) => listRecords(ctx, actor, query));
   router.handle(recordRoutes.get, ({ actor, params }) => getRecord(ctx, actor, params.workOrderId));
+  router.handle(recordRoutes.pdf, async ({ actor, params, query, language, reply }) => {
+    const record = await getRecord(ctx, actor, params.workOrderId, copyFor(actor, query.copy));
+    return sendRecordPdf(ctx, reply, record, query.lang ?? language);
+  });
   router.handle(recordRoutes.verify, async ({ actor, params }) =>
     verifyRecord(ctx, await getRecord(ctx, actor, params.workOrderId, 'internal'))
   );

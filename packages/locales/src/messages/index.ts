@@ -8,6 +8,7 @@ import { partMessages } from './parts';
 import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
 import { taskTypeMessages } from './task-types';
+import { recordMessages } from './records';
 import { termMessages } from './terms';
 import { validationMessages } from './validation';
 
@@ -22,6 +23,7 @@ export const catalogues = [
   syncMessages,
   publicPageMessages,
   taskTypeMessages,
+  recordMessages,
   termMessages,
   validationMessages,
 ] as const;
