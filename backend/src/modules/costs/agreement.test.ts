@@ -6,6 +6,7 @@ import {
   payers,
   settlementRoutes,
 } from '@after-sales/contract';
+import { calendarDateAt, plusDays } from '@after-sales/rules';
 import { read, utils } from '@e965/xlsx';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -188,7 +189,9 @@ const line = (payer, priceCents) => ({
 
 test('an export has stable ids, keeps text as text, and counts notes on their own day', async () => {
   const { params, saved, customer, machine } = await settledOrder([line('customer', 10_000)]);
-  company.server.clock.set('2031-03-01T00:30:00+08:00');
+  const settledOn = calendarDateAt(company.server.ctx.now(), 'Asia/Shanghai');
+  const nextDay = plusDays(settledOn, 1);
+  company.server.clock.set(`${nextDay}T00:30:00+08:00`);
   const note = await company.dispatcher.call(settlementRoutes.addNote, {
     body: {
       workOrderId: params.id,
@@ -204,15 +207,13 @@ test('an export has stable ids, keeps text as text, and counts notes on their ow
   expect(totals).toEqual(thrice(8750));
   expect(csv.map((row) => row['Line id'])).toEqual([saved[0].id, note.id]);
   expect(csv[1]).toMatchObject({
-    Date: '2031-03-01',
+    Date: nextDay,
     Document: note.number,
     Customer: `'${customer.name}`,
   });
   expect(xlsx[0]).toMatchObject({ Customer: customer.name, Model: machine.model });
-  expect((await reported({ ...query, to: '2031-02-28' })).totals).toEqual(thrice(10_000));
-  expect((await reported({ ...query, from: '2031-03-01', to: '2031-03-01' })).totals).toEqual(
-    thrice(-1250)
-  );
+  expect((await reported({ ...query, to: settledOn })).totals).toEqual(thrice(10_000));
+  expect((await reported({ ...query, from: nextDay, to: nextDay })).totals).toEqual(thrice(-1250));
 });
 
 test('a customer gets only their own copy, without what the company bears', async () => {

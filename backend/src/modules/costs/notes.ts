@@ -1,5 +1,5 @@
 import type { CostNote, RouteBody, settlementRoutes } from '@after-sales/contract';
-import { balanceOf, can, exceeds, negated, totalsOf } from '@after-sales/rules';
+import { balanceOf, can, exceeds, negated } from '@after-sales/rules';
 import { and, eq } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { ownedRow } from '../../core/database/owned-rows';
@@ -62,12 +62,14 @@ export async function issueNote(ctx: Context, actor: Actor, input: NoteInput): P
       .returning(),
     'id_taken'
   );
+  const { number, reason, amount } = note;
   await addAnnex(ctx, actor, {
     id: note.id,
     workOrderId: note.workOrderId,
     kind: `${note.kind}_note`,
-    internal: note.payer !== 'customer',
-    content: { number: note.number, reason: note.reason, ...totalsOf([note]) },
+    ...(note.payer === 'customer'
+      ? { shared: { number, reason, customerPays: amount } }
+      : { internal: { number, reason, companyBears: amount } }),
   });
   return note;
 }

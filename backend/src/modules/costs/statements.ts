@@ -52,8 +52,12 @@ export async function freezeStatement(
       })
       .returning()
   );
-  const content = { number, total, customerPays, companyBears };
-  await addAnnex(ctx, actor, { workOrderId: id, kind: 'settlement', content });
+  await addAnnex(ctx, actor, {
+    workOrderId: id,
+    kind: 'settlement',
+    shared: { number, customerPays },
+    internal: { total, companyBears },
+  });
 }
 
 export async function getStatement(
