@@ -2,6 +2,7 @@ import type { Catalogue } from '../catalogue';
 
 export const masterDataMessages = {
   'master.details': ['Details', '基本信息'],
+  'master.filters': ['Filters', '筛选'],
   'master.active': ['Active', '启用'],
   'master.inactive': ['Deactivated', '已停用'],
   'master.deactivate': ['Deactivate', '停用'],
@@ -109,7 +110,6 @@ export const masterDataMessages = {
   'staff.edit': ['Edit person', '编辑人员'],
   'staff.name': ['Name', '姓名'],
   'staff.role': ['Role', '角色'],
-  'staff.language': ['Language', '语言'],
   'staff.emailHint': ['They sign in with this address.', '用此邮箱登录。'],
   'staff.empty': ['Nobody here yet', '暂无人员'],
   'staff.can.admin': ['Everything, with accounts and settings.', '全部权限，含账号和设置。'],

@@ -1,9 +1,9 @@
 import { importRoutes, listExportRoutes, type ImportKind } from '@after-sales/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Button, IconButton, Row, toast } from '@/components/ui';
+import { HeaderAction } from '@/components/common/HeaderAction';
+import { toast } from '@/components/ui';
 import { useCan } from '@/hooks/useCan';
-import { useIsDesk } from '@/hooks/useIsDesk';
 import { useT } from '@/hooks/useT';
 import { errorText } from '@/lib/api';
 import { shareServerFile } from '@/lib/files';
@@ -22,27 +22,19 @@ export function useListExport(kind: ImportKind): { onPress: () => void; disabled
 export function ImportExportActions({ kind }: { kind: ImportKind }): ReactElement {
   const t = useT();
   const can = useCan();
-  const desk = useIsDesk();
   const exporting = useListExport(kind);
-  const actions = [
-    can(importRoutes[kind].access) &&
-      ({
-        icon: 'cloud-upload-outline',
-        label: t('import.action'),
-        href: `/imports?kind=${kind}`,
-      } as const),
-    can(listExportRoutes[kind].access) &&
-      ({ icon: 'download-outline', label: t('import.export'), ...exporting } as const),
-  ].filter((action) => action !== false);
   return (
-    <Row gap={desk ? 'sm' : 'none'}>
-      {actions.map((action) =>
-        desk ? (
-          <Button key={action.icon} compact variant="outline" {...action} />
-        ) : (
-          <IconButton key={action.icon} {...action} />
-        )
+    <>
+      {can(importRoutes[kind].access) && (
+        <HeaderAction
+          icon="cloud-upload-outline"
+          label={t('import.action')}
+          href={`/imports?kind=${kind}`}
+        />
       )}
-    </Row>
+      {can(listExportRoutes[kind].access) && (
+        <HeaderAction icon="download-outline" label={t('import.export')} {...exporting} />
+      )}
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { isMessageKey } from '@after-sales/locales';
 import { useState, type ReactElement } from 'react';
 import { Card, Icon, MenuRow, Stack } from '@/components/ui';
 import { useT } from '@/hooks/useT';
+import { OptionRow } from './OptionRow';
 
 interface QuestionCardProps {
   question: ImportQuestion;
@@ -35,25 +36,15 @@ export function QuestionCard({ question, onAnswer }: QuestionCardProps): ReactEl
       />
       {shown && (
         <Stack gap="none" role="radiogroup" aria-label={title}>
-          {choices.map(({ value, example }) => {
-            const chosen = !open && value === answer;
-            return (
-              <MenuRow
-                key={value}
-                role="radio"
-                aria-checked={chosen}
-                title={nameOf(value)}
-                hint={example}
-                trailing={
-                  <Icon
-                    name={chosen ? 'radio-button-on' : 'radio-button-off'}
-                    color={chosen ? 'accent' : 'muted'}
-                  />
-                }
-                onPress={() => onAnswer(value)}
-              />
-            );
-          })}
+          {choices.map(({ value, example }) => (
+            <OptionRow
+              key={value}
+              title={nameOf(value)}
+              hint={example}
+              chosen={!open && value === answer}
+              onPress={() => onAnswer(value)}
+            />
+          ))}
         </Stack>
       )}
     </Card>

@@ -1,0 +1,1 @@
+export { StaffListScreen as default } from '@/components/staff/StaffListScreen';
