@@ -11,6 +11,24 @@ CREATE TABLE "rate_limits" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alert_rules" (
+	"org_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"lead_days" integer NOT NULL,
+	CONSTRAINT "alert_rules_org_id_kind_pk" PRIMARY KEY("org_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"due_date" date NOT NULL,
+	"state" text NOT NULL,
+	"work_order_id" uuid,
+	"opened_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -376,6 +394,32 @@ CREATE TABLE "repair_requests" (
 	CONSTRAINT "repair_requests_tracking_token" UNIQUE("tracking_token")
 );
 --> statement-breakpoint
+CREATE TABLE "statistic_changes" (
+	"transaction_id" bigint NOT NULL,
+	"subject_id" uuid NOT NULL,
+	CONSTRAINT "statistic_changes_transaction_id_subject_id_pk" PRIMARY KEY("transaction_id","subject_id")
+);
+--> statement-breakpoint
+CREATE TABLE "statistic_shares" (
+	"work_order_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"day" integer NOT NULL,
+	"measures" text[] NOT NULL,
+	"keys" text[] NOT NULL,
+	"amounts" numeric[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "statistic_totals" (
+	"org_id" uuid NOT NULL,
+	"span" smallint NOT NULL,
+	"block" integer NOT NULL,
+	"measure" text NOT NULL,
+	"key" text NOT NULL,
+	"count" integer NOT NULL,
+	"amount" numeric NOT NULL,
+	CONSTRAINT "statistic_totals_org_id_span_block_measure_key_pk" PRIMARY KEY("org_id","span","block","measure","key")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -392,6 +436,8 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_taken" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_equipment_id_equipment_id_fk" FOREIGN KEY ("equipment_id") REFERENCES "public"."equipment"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_lines" ADD CONSTRAINT "cost_lines_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -445,6 +491,8 @@ ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_equipment_id_equip
 ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_once" ON "alerts" USING btree ("equipment_id","kind","due_date");--> statement-breakpoint
+CREATE INDEX "alerts_by_due_date" ON "alerts" USING btree ("org_id","state","due_date","id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_user" ON "sign_in_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cost_lines_by_order" ON "cost_lines" USING btree ("work_order_id");--> statement-breakpoint
@@ -506,5 +554,6 @@ CREATE INDEX "records_by_engineer" ON "records" USING btree ("engineer_id","comp
 CREATE INDEX "records_by_number" ON "records" USING btree ("org_id","number" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "records_search" ON "records" USING gin ("search");--> statement-breakpoint
 CREATE INDEX "repair_requests_by_machine" ON "repair_requests" USING btree ("equipment_id","created_at");--> statement-breakpoint
+CREATE INDEX "statistic_shares_by_order" ON "statistic_shares" USING btree ("work_order_id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("org_id","role");--> statement-breakpoint
 CREATE INDEX "users_by_customer" ON "users" USING btree ("customer_id");

@@ -1,4 +1,5 @@
 import type { Module } from '../core/http/router';
+import { alertsModule } from './alerts/routes';
 import { authModule } from './auth/routes';
 import { backupsModule } from './backups/routes';
 import { costsModule } from './costs/routes';
@@ -10,9 +11,10 @@ import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { ordersModule } from './orders/routes';
 import { organisationModule } from './organisation/routes';
-import { recordsModule } from './records/routes';
 import { partsModule } from './parts/routes';
+import { recordsModule } from './records/routes';
 import { reportsModule } from './reports/routes';
+import { statisticsModule } from './statistics/routes';
 import { systemModule } from './system/routes';
 import { usersModule } from './users/routes';
 
@@ -29,9 +31,12 @@ export const modules: readonly Module[] = [
   mediaModule,
   notificationsModule,
   ordersModule,
+  // Before any module that moves a machine's dates on completion, which would remove the alert.
+  alertsModule,
   reportsModule,
   partsModule,
   recordsModule,
   costsModule,
+  statisticsModule,
   importsModule,
 ];

@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './alerts';
 export * from './auth';
 export * from './backups';
 export * from './checklists';
@@ -22,6 +23,7 @@ export * from './parts';
 export * from './records';
 export * from './reports';
 export * from './route';
+export * from './statistics';
 export * from './stock';
 export * from './settlement';
 export * from './system';

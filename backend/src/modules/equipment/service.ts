@@ -39,7 +39,7 @@ const columnsOf = (ctx: Context) => ({
   reportUrl: sql<string>`${`${ctx.publicUrl()}/m/`} || ${equipment.qrToken}`,
 });
 
-function matching(typed: string | undefined): SQL | undefined {
+export function matchingMachines(typed: string | undefined): SQL | undefined {
   if (!typed) return undefined;
   return or(
     containsText(equipment.search, typed),
@@ -69,7 +69,7 @@ export async function listMachines(
         filterBy(equipment.customerId, query.customerId),
         filterBy(equipment.qrToken, query.qrToken),
         filterBy(equipment.active, query.active),
-        matching(query.q),
+        matchingMachines(query.q),
         page.after
       )
     )

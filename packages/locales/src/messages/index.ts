@@ -1,3 +1,4 @@
+import { alertMessages } from './alerts';
 import { commonMessages } from './common';
 import { costMessages } from './costs';
 import { errorMessages } from './errors';
@@ -13,6 +14,7 @@ import { termMessages } from './terms';
 import { validationMessages } from './validation';
 
 export const catalogues = [
+  alertMessages,
   commonMessages,
   costMessages,
   errorMessages,
