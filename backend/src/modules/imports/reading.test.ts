@@ -131,7 +131,7 @@ describe('what cannot be told is asked', () => {
     const short = iconv.encode('name\n鑫磊', 'gbk');
     const [question] = read('customers', short).layout.questions;
     expect(question).toMatchObject({ option: 'encoding', open: true });
-    expect(question?.choices).toContainEqual({ value: 'GB18030', example: 'name 鑫磊' });
+    expect(question?.choices).toContainEqual({ value: 'GB18030', example: '鑫磊' });
     expect(read('customers', short, { encoding: 'gbk' }).values).toEqual([{ name: '鑫磊' }]);
   });
 

@@ -1,34 +1,25 @@
-import {
-  importFields,
-  type ImportField,
-  type ImportKind,
-  type ImportReport,
-} from '@after-sales/contract';
+import type { ImportKind, ImportReport } from '@after-sales/contract';
 import { useState, type ReactElement } from 'react';
 import {
-  Badge,
   Button,
   Card,
   Columns,
   FigureTile,
   Notice,
-  Row,
   SectionHeading,
   Stack,
   Text,
 } from '@/components/ui';
-import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
 
 const PROBLEMS_AT_A_TIME = 20;
-const DATE_FIELDS = /Date$|^warrantyEnd$/;
 
 interface ImportOutcomeProps {
   kind: ImportKind;
   report: ImportReport;
 }
 
-/** What saving would do: the counts, each bad row's cause, and the first rows as understood. */
+/** What saving would do: the counts, and each bad row's cause. */
 export function ImportOutcome({ kind, report }: ImportOutcomeProps): ReactElement {
   const t = useT();
   const { created, updated, errorCount, alsoCreated, totalsRow } = report;
@@ -59,10 +50,6 @@ export function ImportOutcome({ kind, report }: ImportOutcomeProps): ReactElemen
         />
       )}
       {totalsRow !== null && <Notice message={t('import.totalsRow', { row: totalsRow })} />}
-      {report.preview.length > 0 && <SectionHeading title={t('import.firstRows')} />}
-      {report.preview.map((row) => (
-        <PreviewCard key={row.row} kind={kind} {...row} />
-      ))}
     </Stack>
   );
 }
@@ -91,43 +78,6 @@ function Problems({ errors }: Pick<ImportReport, 'errors'>): ReactElement {
           onPress={() => setShown(shown * 2)}
         />
       )}
-    </Card>
-  );
-}
-
-function PreviewCard({
-  kind,
-  row,
-  exists,
-  values,
-}: { kind: ImportKind } & ImportReport['preview'][number]): ReactElement {
-  const t = useT();
-  const formats = useFormats();
-  const fields: readonly ImportField[] = importFields[kind];
-  const textOf = (field: ImportField, value: unknown): string => {
-    if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
-    if (Array.isArray(value)) return value.join(' / ');
-    return DATE_FIELDS.test(field) ? formats.date(String(value)) : String(value);
-  };
-  return (
-    <Card padding="md" gap="xs">
-      <Row justify="space-between">
-        <Text variant="monoLabel">{t('import.row', { row })}</Text>
-        <Badge
-          label={t(exists ? 'import.updated' : 'import.new')}
-          tone={exists ? 'info' : 'success'}
-        />
-      </Row>
-      <Row wrap gap="md" align="flex-start">
-        {fields
-          .filter((field) => field !== 'recordId' && values[field] != null)
-          .map((field) => (
-            <Text key={field} variant="small" numberOfLines={3}>
-              <Text variant="caption" color="secondary">{`${t(`import.field.${field}`)}\n`}</Text>
-              {textOf(field, values[field])}
-            </Text>
-          ))}
-      </Row>
     </Card>
   );
 }

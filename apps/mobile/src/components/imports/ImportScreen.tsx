@@ -14,6 +14,7 @@ import {
   EmptyState,
   InlineError,
   Row,
+  SectionHeading,
   SegmentedTabs,
   Skeleton,
   Stack,
@@ -25,6 +26,7 @@ import { ColumnMapping } from './ColumnMapping';
 import { listAddresses } from './import-lists';
 import { useListExport } from './ImportExportActions';
 import { ImportOutcome } from './ImportOutcome';
+import { PreviewCard } from './PreviewCard';
 import { QuestionCard } from './QuestionCard';
 import { useImport, type Import } from './useImport';
 
@@ -95,19 +97,25 @@ function ImportFlow({ kind, kinds }: { kind: ImportKind; kinds: ImportKind[] }):
       <InlineError error={error} onRetry={typeof error === 'string' ? undefined : work.preview} />
       {busy && !report && <Skeleton rows={2} />}
       {report && (
-        <Columns minWidth={340} gap="xl">
-          <Stack>
-            {report.questions.map((question) => (
-              <QuestionCard
-                key={question.option}
-                question={question}
-                onAnswer={(value) => work.answer(question.option, value)}
-              />
-            ))}
+        <>
+          <Columns minWidth={340} gap="xl">
+            <Stack>
+              {report.questions.map((question) => (
+                <QuestionCard
+                  key={question.option}
+                  question={question}
+                  onAnswer={(value) => work.answer(question.option, value)}
+                />
+              ))}
+              <ImportOutcome kind={kind} report={report} />
+            </Stack>
             <ColumnMapping kind={kind} report={report} onMap={work.map} />
-          </Stack>
-          <ImportOutcome kind={kind} report={report} />
-        </Columns>
+          </Columns>
+          {report.preview.length > 0 && <SectionHeading title={t('import.firstRows')} />}
+          {report.preview.map((row) => (
+            <PreviewCard key={row.row} kind={kind} {...row} />
+          ))}
+        </>
       )}
     </Screen>
   );

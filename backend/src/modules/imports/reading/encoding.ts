@@ -3,23 +3,38 @@ import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 import { UnusableFile } from './sheets';
 
-const OFFERED = ['UTF-8', 'GB18030', 'Big5', 'windows-1252', 'windows-1250', 'UTF-16LE'];
+const OFFERED = ['UTF-8', 'GB18030', 'Big5', 'windows-1252', 'windows-1250'];
 const SURE_CONFIDENCE = 80;
+const EXAMPLE_LENGTH = 40;
+
+/** How the first cell that is not plain ASCII reads in each encoding that makes sense of it. */
+function choicesFor(bytes: Buffer, current: string): ImportQuestion['choices'] {
+  const at = bytes.findIndex((byte) => byte > 0x7f);
+  if (at < 0) return [];
+  const nearby = bytes.toString('latin1', Math.max(0, at - 20), at + 200);
+  const cell = nearby.split(/[,;"\t\r\n]/).find((text) => /[\x80-\xff]/.test(text)) ?? '';
+  const choices = [current, ...OFFERED].map((value) => ({
+    value,
+    example: iconv.decode(Buffer.from(cell, 'latin1'), value).slice(0, EXAMPLE_LENGTH),
+  }));
+  return choices.filter(
+    ({ value, example }, index) =>
+      (value === current || !example.includes('\ufffd')) &&
+      choices.findIndex((other) => other.example === example) === index
+  );
+}
 
 /** The text of a file in the given encoding or the library's guess, and the question about it. */
 export function decode(bytes: Buffer, given?: string): { text: string; question: ImportQuestion } {
   const [guess] = given ? [{ name: given, confidence: 100 }] : analyse(bytes);
-  const encoding = guess?.name ?? '';
-  if (!iconv.encodingExists(encoding)) {
+  const answer = guess?.name ?? '';
+  if (!iconv.encodingExists(answer)) {
     throw new UnusableFile('invalid_input', 'validation.unknown', 'encoding');
   }
-  const text = iconv.decode(bytes, encoding);
-  const at = bytes.findIndex((byte) => byte > 0x7f);
-  const sample = bytes.subarray(Math.max(0, at - 8), at + 40);
-  const example = (name: string): string => iconv.decode(sample, name).replace(/\s+/g, ' ');
-  // Encodings in which the sample reads the same are one choice.
-  const readings = new Map([...OFFERED, encoding].map((name) => [example(name), name]));
-  const choices = at < 0 ? [] : [...readings].map(([example, value]) => ({ value, example }));
-  const open = choices.length > 0 && (guess?.confidence ?? 0) < SURE_CONFIDENCE;
-  return { text, question: { option: 'encoding', answer: encoding, open, choices } };
+  const open = (guess?.confidence ?? 0) < SURE_CONFIDENCE;
+  const choices = choicesFor(bytes, answer).sort((a, b) => a.value.localeCompare(b.value));
+  return {
+    text: iconv.decode(bytes, answer),
+    question: { option: 'encoding', answer, open, choices },
+  };
 }
