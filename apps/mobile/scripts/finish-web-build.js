@@ -1,5 +1,5 @@
-// Runs after `expo export`: adds the service worker, and compressed copies for the server to send.
-const { readdir, readFile, writeFile } = require('node:fs/promises');
+// Runs after `expo export`: adds the QR decoder, the service worker, and compressed copies for the server to send.
+const { copyFile, readdir, readFile, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
 const { promisify } = require('node:util');
 const zlib = require('node:zlib');
@@ -34,6 +34,8 @@ async function compress(path) {
 }
 
 async function main() {
+  const decoder = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
+  await copyFile(decoder, join(dist, 'zxing_reader.wasm'));
   await writeServiceWorker();
   if (process.env.QUICK_BUILD) return;
   const files = await readdir(dist, { recursive: true });

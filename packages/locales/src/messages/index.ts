@@ -10,6 +10,7 @@ import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
 import { taskTypeMessages } from './task-types';
 import { recordMessages } from './records';
+import { shellMessages } from './shell';
 import { termMessages } from './terms';
 import { validationMessages } from './validation';
 
@@ -26,6 +27,7 @@ export const catalogues = [
   publicPageMessages,
   taskTypeMessages,
   recordMessages,
+  shellMessages,
   termMessages,
   validationMessages,
 ] as const;
