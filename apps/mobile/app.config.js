@@ -2,6 +2,11 @@ const PAGE = '#141414';
 const BRAND = '#e31b1b';
 const CAMERA = "The camera scans machines' QR codes and takes photos for service records.";
 const appId = process.env.APP_ID ?? 'org.example.machineaftersales';
+// iOS only offers the passkeys of a server that the app named when it was built.
+const { PUBLIC_URL } = process.env;
+const associatedDomains = PUBLIC_URL
+  ? [`webcredentials:${new URL(PUBLIC_URL).hostname}`]
+  : undefined;
 
 module.exports = {
   name: 'Machine After Sales',
@@ -11,7 +16,7 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE,
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: { bundleIdentifier: appId, supportsTablet: true, associatedDomains },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },

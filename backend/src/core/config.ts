@@ -16,6 +16,17 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().optional(),
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
   SETUP_CODE: z.string().optional(),
+  APP_ID: z.string().default('org.example.machineaftersales'),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(
+      z.array(
+        z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 hex pairs joined by colons')
+      )
+    )
+    .default([]),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

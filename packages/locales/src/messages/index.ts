@@ -10,6 +10,8 @@ import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
 import { taskTypeMessages } from './task-types';
 import { recordMessages } from './records';
+import { knowledgeMessages } from './knowledge';
+import { settingsMessages } from './settings';
 import { shellMessages } from './shell';
 import { termMessages } from './terms';
 import { validationMessages } from './validation';
@@ -27,6 +29,8 @@ export const catalogues = [
   publicPageMessages,
   taskTypeMessages,
   recordMessages,
+  knowledgeMessages,
+  settingsMessages,
   shellMessages,
   termMessages,
   validationMessages,

@@ -9,6 +9,7 @@ import { setServerUrl, useSessionStore } from '@/stores/session.store';
 import { AuthFrame } from './AuthFrame';
 import { CodeSignIn } from './CodeSignIn';
 import { DemoSignIn } from './DemoSignIn';
+import { PasskeySignIn } from './PasskeySignIn';
 import { ServerAddress } from './ServerAddress';
 
 function WaysIn(): ReactElement {
@@ -23,6 +24,7 @@ function WaysIn(): ReactElement {
     <>
       <InlineError error={error} onRetry={refetch} />
       <CodeSignIn sendsMail={status?.sendsMail ?? true} />
+      <PasskeySignIn />
     </>
   );
 }

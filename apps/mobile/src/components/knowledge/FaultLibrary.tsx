@@ -1,0 +1,98 @@
+import { faultEntryRoutes, type FaultEntry } from '@after-sales/contract';
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/common/Screen';
+import { ImportExportActions } from '@/components/imports/ImportExportActions';
+import { DataList, SearchBox } from '@/components/lists';
+import { HeaderAction } from '@/components/common/HeaderAction';
+import { Badge, Card, Columns, Row, Stack, Text } from '@/components/ui';
+import { useApiList } from '@/hooks/useApiList';
+import { useCan } from '@/hooks/useCan';
+import { useWorksOffline } from '@/hooks/useLocalData';
+import { useOfflineCatalogue } from '@/hooks/useOfflineCatalogue';
+import { useT } from '@/hooks/useT';
+import { FaultSheet } from './FaultSheet';
+import { Tags, type LibraryProps } from './library-parts';
+
+const plain = (text: string): string => text.normalize('NFKC').toLowerCase();
+
+/** Engineers search the copy on their device, so that it works at the machine. */
+function useFaults(q = '') {
+  const onDevice = useWorksOffline();
+  const fromServer = useApiList(faultEntryRoutes.list, { query: { q } }, { enabled: !onDevice });
+  const cached = useOfflineCatalogue(faultEntryRoutes.list, { enabled: onDevice });
+  if (!onDevice) return fromServer;
+  const words = plain(q).split(/\s+/);
+  const items = cached.items.filter(({ model, symptom, cause, fix, tags }) => {
+    const text = plain([model, symptom, cause, fix, ...tags].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+  return { ...cached, items };
+}
+
+function FaultCard({ entry, onPress }: { entry: FaultEntry; onPress?: () => void }): ReactElement {
+  const t = useT();
+  return (
+    <Card onPress={onPress}>
+      <Row align="flex-start">
+        <Text grow variant="strong">
+          {entry.symptom}
+        </Text>
+        {entry.draft && <Badge tone="warning" label={t('knowledge.draft')} />}
+      </Row>
+      <Columns minWidth={260}>
+        {(['cause', 'fix'] as const).map((field) => (
+          <Stack key={field} gap="none">
+            <Text variant="monoLabel">{t(`knowledge.${field}`)}</Text>
+            <Text variant="small">{entry[field]}</Text>
+          </Stack>
+        ))}
+      </Columns>
+      <Tags tags={[...new Set(entry.model ? [entry.model, ...entry.tags] : entry.tags)]} />
+    </Card>
+  );
+}
+
+export function FaultLibrary({ tabs, q, onSearch }: LibraryProps): ReactElement {
+  const t = useT();
+  const can = useCan();
+  const list = useFaults(q);
+  const [editing, setEditing] = useState<{ entry?: FaultEntry }>();
+  const add = can('knowledge.add') && {
+    label: t('knowledge.addFault'),
+    icon: 'add' as const,
+    onPress: () => setEditing({}),
+  };
+  const actions = (
+    <>
+      {can('knowledge.edit') && <ImportExportActions kind="fault-entries" />}
+      {add && <HeaderAction primary {...add} />}
+    </>
+  );
+  return (
+    <Screen title={t('nav.knowledge')} scroll={false} actions={actions}>
+      <DataList
+        list={list}
+        header={
+          <>
+            {tabs}
+            <SearchBox label={t('knowledge.searchFaults')} value={q} onChange={onSearch} />
+          </>
+        }
+        filtered={Boolean(q)}
+        card={(entry) => (
+          <FaultCard
+            entry={entry}
+            onPress={can('knowledge.edit') ? () => setEditing({ entry }) : undefined}
+          />
+        )}
+        empty={{
+          icon: 'bulb-outline',
+          title: t('knowledge.noFaults'),
+          hint: t('knowledge.noFaultsHint'),
+          action: add,
+        }}
+      />
+      {editing && <FaultSheet entry={editing.entry} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}
