@@ -5,5 +5,6 @@ export * from './lifecycle';
 export * from './money';
 export * from './order-changes';
 export * from './permissions';
+export * from './service-dates';
 export * from './task-types';
 export * from './visits';

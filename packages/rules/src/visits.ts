@@ -26,3 +26,7 @@ export function visitMilliseconds(visit: Visit, now: Date): number {
   const end = visit.end ? Date.parse(visit.end) : now.getTime();
   return Math.max(0, end - Date.parse(visit.start));
 }
+
+export function visitMinutes(visit: Visit, now: Date): number {
+  return Math.round(visitMilliseconds(visit, now) / 60_000);
+}
