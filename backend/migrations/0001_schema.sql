@@ -450,6 +450,23 @@ CREATE TABLE "statistic_totals" (
 	CONSTRAINT "statistic_totals_org_id_span_block_measure_key_pk" PRIMARY KEY("org_id","span","block","measure","key")
 );
 --> statement-breakpoint
+CREATE TABLE "checklists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"model" text,
+	"version" integer NOT NULL,
+	"groups" jsonb NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "task_reports" (
+	"work_order_id" uuid PRIMARY KEY NOT NULL,
+	"report" jsonb NOT NULL,
+	"conclusions" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -522,6 +539,8 @@ ALTER TABLE "records" ADD CONSTRAINT "records_org_id_organisations_id_fk" FOREIG
 ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_equipment_id_equipment_id_fk" FOREIGN KEY ("equipment_id") REFERENCES "public"."equipment"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repair_requests" ADD CONSTRAINT "repair_requests_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklists" ADD CONSTRAINT "checklists_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_reports" ADD CONSTRAINT "task_reports_work_order_id_work_orders_id_fk" FOREIGN KEY ("work_order_id") REFERENCES "public"."work_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_once" ON "alerts" USING btree ("equipment_id","kind","due_date");--> statement-breakpoint
@@ -590,5 +609,7 @@ CREATE INDEX "records_by_number" ON "records" USING btree ("org_id","number" tex
 CREATE INDEX "records_search" ON "records" USING gin ("search");--> statement-breakpoint
 CREATE INDEX "repair_requests_by_machine" ON "repair_requests" USING btree ("equipment_id","created_at");--> statement-breakpoint
 CREATE INDEX "statistic_shares_by_order" ON "statistic_shares" USING btree ("work_order_id");--> statement-breakpoint
+CREATE INDEX "checklists_by_type" ON "checklists" USING btree ("org_id","type");--> statement-breakpoint
+CREATE UNIQUE INDEX "checklists_in_force" ON "checklists" USING btree ("org_id","type",lower(coalesce("model", ''))) WHERE "checklists"."withdrawn_at" is null;--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("org_id","role");--> statement-breakpoint
 CREATE INDEX "users_by_customer" ON "users" USING btree ("customer_id");

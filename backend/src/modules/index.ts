@@ -18,6 +18,7 @@ import { recordsModule } from './records/routes';
 import { reportsModule } from './reports/routes';
 import { statisticsModule } from './statistics/routes';
 import { systemModule } from './system/routes';
+import { tasksModule } from './tasks/routes';
 import { usersModule } from './users/routes';
 
 /** Hook listeners run in this order. */
@@ -38,6 +39,7 @@ export const modules: readonly Module[] = [
   // Before any module that moves a machine's dates on completion, which would remove the alert.
   alertsModule,
   reportsModule,
+  tasksModule,
   partsModule,
   recordsModule,
   costsModule,

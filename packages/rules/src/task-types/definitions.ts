@@ -75,7 +75,7 @@ const definitions = {
     lists: [],
   },
   maintenance: {
-    fields: [choice('serviceLevel', ['routine', 'level_one', 'level_two', 'overhaul'])],
+    fields: [choice('serviceLevel', ['routine', 'first_level', 'second_level', 'overhaul'])],
     lists: [list('consumables', [field('consumable'), quantity, field('unit')])],
   },
   inspection: {

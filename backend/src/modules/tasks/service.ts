@@ -1,0 +1,3 @@
+export { machineFactsOf } from './facts';
+export { finalReportOf } from './reports';
+export { sampleReport } from './sample';
