@@ -65,7 +65,7 @@ export function MachineListScreen(): ReactElement {
         card={({ id, serialNo, model, customerName, active }) => (
           <RecordCard
             href={`/equipment/${id}`}
-            icon="cog-outline"
+            icon="hardware-chip-outline"
             title={serialNo}
             lines={[model, customerName]}
             active={active}
@@ -95,7 +95,7 @@ export function MachineListScreen(): ReactElement {
         href={({ id }) => `/equipment/${id}`}
         sorting={{ value: sort, onChange: (next) => setFilters({ sort: next }) }}
         empty={{
-          icon: 'cog-outline',
+          icon: 'hardware-chip-outline',
           title: t('equipment.empty'),
           hint: t(edits ? 'equipment.emptyHint' : 'equipment.emptyReadOnly'),
           action: edits && add,

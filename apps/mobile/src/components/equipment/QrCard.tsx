@@ -2,10 +2,9 @@ import { equipmentRoutes, type Equipment } from '@after-sales/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import { Linking } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
-import { Button, Card, confirm, InlineError, Row, Stack, toast } from '@/components/ui';
-import { colors } from '@/constants/theme';
+import { QrCode } from '@/components/common/QrCode';
+import { Button, Card, confirm, InlineError, Row, toast } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCan } from '@/hooks/useCan';
@@ -15,7 +14,6 @@ import { labelPage } from '@/lib/labels/label-page';
 import { printPage } from '@/lib/labels/print-page';
 import { ReachNotice, reachWarning } from './ReachNotice';
 
-const SIZE = 200;
 /** A phone draws at its own density; a browser would make the image too small to print. */
 const IMAGE_SIZE = process.env.EXPO_OS === 'web' ? { width: 800, height: 800 } : undefined;
 
@@ -53,18 +51,11 @@ export function QrCard({ machine }: { machine: Equipment }): ReactElement {
 
   return (
     <Card>
-      <Stack align="center">
-        <Stack accessible role="img" aria-label={t('label.codeOf', { serialNo: machine.serialNo })}>
-          <QRCode
-            value={machine.reportUrl}
-            size={SIZE}
-            quietZone={SIZE / 10}
-            color={colors.ink}
-            backgroundColor={colors.paper}
-            getRef={(svg: Svg | null) => void (drawing.current = svg)}
-          />
-        </Stack>
-      </Stack>
+      <QrCode
+        value={machine.reportUrl}
+        label={t('label.codeOf', { serialNo: machine.serialNo })}
+        onDrawn={(svg) => void (drawing.current = svg)}
+      />
       {edits && <ReachNotice reportUrl={machine.reportUrl} />}
       <InlineError error={output.error ?? replacement.error} />
       <Row wrap>
