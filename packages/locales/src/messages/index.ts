@@ -5,6 +5,8 @@ import { errorMessages } from './errors';
 import { importMessages } from './imports';
 import { masterDataMessages } from './master-data';
 import { noticeMessages } from './notices';
+import { orderListMessages } from './order-lists';
+import { orderMessages } from './orders';
 import { partMessages } from './parts';
 import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
@@ -24,6 +26,8 @@ export const catalogues = [
   importMessages,
   masterDataMessages,
   noticeMessages,
+  orderListMessages,
+  orderMessages,
   partMessages,
   syncMessages,
   publicPageMessages,

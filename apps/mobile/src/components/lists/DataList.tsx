@@ -23,7 +23,7 @@ import { TableHead, TableRow, type Column, type Sorting } from './Table';
 const ROOMY_WIDTH = 1180;
 
 /** What `useApiList` returns, or any query with `items`. With no `data` it is still loading. */
-interface ListSource<Item> extends QueryProgress {
+export interface ListSource<Item> extends QueryProgress {
   data: unknown;
   items: readonly Item[];
   hasNextPage?: boolean;

@@ -1,0 +1,70 @@
+import type { OrderSummary } from '@after-sales/contract';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DispatchButton, useAwaitsDispatch } from '@/components/orders/DispatchButton';
+import { ageOf, joined, orderHref, plateOf } from '@/components/orders/order.utils';
+import { attentionLooks, OrderMarks } from '@/components/orders/OrderMarks';
+import { useAttention } from '@/components/orders/useAttention';
+import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
+import { orderTypeIcons } from '@/constants/order-looks';
+import { radii, space } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { useT } from '@/hooks/useT';
+
+interface OrderTileProps {
+  order: OrderSummary;
+  withStatus?: boolean;
+}
+
+/** A dispatcher's dense card. It needs a DispatchHost above it. */
+export const OrderTile = memo(function OrderTile({
+  order,
+  withStatus,
+}: OrderTileProps): ReactElement {
+  const t = useT();
+  const now = useNow();
+  const [pressing] = useAttention()(order);
+  const awaitsDispatch = useAwaitsDispatch()(order);
+  return (
+    <Card padding="none" gap="none" edge={pressing && attentionLooks[pressing].tone}>
+      <Touchable href={orderHref(order)} style={styles.link}>
+        <Text variant="monoLabel" color="accent" style={styles.number}>
+          {order.number}
+        </Text>
+
+        <Row gap="xs">
+          <Icon name={orderTypeIcons[order.type]} size={16} />
+          <Text grow variant="plate" numberOfLines={2} style={styles.number}>
+            {plateOf(order, t)}
+          </Text>
+        </Row>
+        <Text variant="small" color="secondary" numberOfLines={1}>
+          {order.customerName}
+        </Text>
+        <Text variant="small" numberOfLines={2}>
+          {order.description}
+        </Text>
+        <Text variant="caption" color="muted">
+          {joined(
+            t(`orderType.${order.type}`),
+            withStatus && t(`status.${order.status}`),
+            order.assigneeName,
+            ageOf(order.createdAt, now, t)
+          )}
+        </Text>
+        <OrderMarks order={order} />
+      </Touchable>
+      {awaitsDispatch && (
+        <View style={styles.action}>
+          <DispatchButton order={order} />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  link: { gap: space.xs, padding: space.md, borderRadius: radii.lg },
+  number: { letterSpacing: 0 },
+  action: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

@@ -1,0 +1,20 @@
+import type { Role } from '@after-sales/contract';
+import type { ComponentType, ReactElement } from 'react';
+import { OrdersScreen } from '@/components/orders/list/OrdersScreen';
+import { useAccount } from '@/hooks/useAccount';
+import { CustomerHome } from './CustomerHome';
+import { EngineerHome } from './EngineerHome';
+import { ManagerHome } from './ManagerHome';
+
+const homes: Record<Role, ComponentType> = {
+  admin: ManagerHome,
+  dispatcher: ManagerHome,
+  engineer: EngineerHome,
+  storekeeper: OrdersScreen,
+  customer: CustomerHome,
+};
+
+export function RoleHome(): ReactElement {
+  const Home = homes[useAccount().user.role];
+  return <Home />;
+}

@@ -1,0 +1,79 @@
+import { ratingItems, type Order, type Rating } from '@after-sales/contract';
+import type { ReactElement } from 'react';
+import { Photo } from '@/components/media';
+import { Button, Card, FactRow, SectionHeading, Text } from '@/components/ui';
+import { useCan } from '@/hooks/useCan';
+import { useFormats } from '@/hooks/useFormats';
+import { useT } from '@/hooks/useT';
+import type { OrderProps } from '../order.utils';
+import { Stars } from '../Stars';
+
+export function OrderResult({ order }: OrderProps): ReactElement | null {
+  const t = useT();
+  const can = useCan();
+  const { outcome, signatureKey, signerName, noSignatureReason } = order;
+  if (!outcome) return null;
+  const archived = order.events.some((event) => event.kind === 'completed' && !event.waiting);
+  return (
+    <>
+      <SectionHeading title={t('order.result')} />
+      <Card edge={outcome === 'resolved' ? 'success' : 'warning'}>
+        <Text selectable>{order.resolution}</Text>
+        <FactRow label={t('complete.outcome')} value={t(`outcome.${outcome}`)} />
+        {signerName !== null && <FactRow label={t('complete.signerName')} value={signerName} />}
+        {signatureKey !== null && (
+          <FactRow
+            label={t('order.signature')}
+            value={<Photo fileKey={signatureKey} label={t('order.signature')} />}
+          />
+        )}
+        {noSignatureReason !== null && (
+          <FactRow label={t('complete.noSignatureReason')} value={noSignatureReason} />
+        )}
+        {archived && can('record.read') && (
+          <Button
+            compact
+            variant="outline"
+            icon="document-text-outline"
+            label={t('order.openRecord')}
+            href={`/records/${order.id}`}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+export function RatingCard({ rating }: { rating: Rating }): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <SectionHeading title={t('order.rating')} />
+      <Card>
+        {ratingItems.map((item) => (
+          <FactRow key={item} label={t(`rating.${item}`)} value={<Stars value={rating[item]} />} />
+        ))}
+        {rating.comment !== null && <Text selectable>{rating.comment}</Text>}
+      </Card>
+    </>
+  );
+}
+
+export function TotalsCard({ totals }: Pick<Order, 'totals'>): ReactElement | null {
+  const t = useT();
+  const formats = useFormats();
+  if (Number(totals.total ?? totals.customerPays) === 0) return null;
+  return (
+    <>
+      <SectionHeading title={t('order.totals')} />
+      <Card>
+        {(['customerPays', 'companyBears', 'total'] as const).map((name) => {
+          const amount = totals[name];
+          return amount === undefined ? null : (
+            <FactRow mono key={name} label={t(`order.${name}`)} value={formats.money(amount)} />
+          );
+        })}
+      </Card>
+    </>
+  );
+}
