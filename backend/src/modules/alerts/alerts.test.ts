@@ -4,7 +4,8 @@ import {
   notificationRoutes,
   orderRoutes,
 } from '@after-sales/contract';
-import { plusDays } from '@after-sales/rules';
+import { nextServiceDate, plusDays, serviceCycles } from '@after-sales/rules';
+import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createCompany, startServer } from '../../testing';
 
@@ -45,6 +46,9 @@ test('Acceptance check 9: a maintenance alert opens once and completing the orde
     equipmentId: machine.id,
   });
   expect(await list()).toMatchObject([{ state: 'acted', orderNumber: order.number }]);
+  const after = await dispatcher.call(equipmentRoutes.get, { params: { id: machine.id } });
+  expect(after.lastMaintenanceDate).toBe(TODAY);
+  expect(await run()).toEqual({ opened: 0 });
 });
 
 test('each kind opens on its first lead day, with one digest for the run', async () => {
@@ -160,4 +164,31 @@ test('dismissing a group spares other groups, other searches and planned work', 
   const stranger = (await createCompany(server)).dispatcher;
   expect(await stranger.call(alertRoutes.dismissMany, { body: { ids } })).toEqual({ dismissed: 0 });
   expect(await dismiss({ ids })).toEqual({ dismissed: 3 });
+});
+
+test("the job's due dates are those that screens and records show", async () => {
+  const date = fc.option(fc.integer({ min: -900, max: 0 }).map(day), { freq: 3 });
+  const interval = fc.option(fc.integer({ min: 1, max: 400 }));
+  const dates = fc.record({
+    installDate: date,
+    lastMaintenanceDate: date,
+    maintenanceIntervalDays: interval,
+    lastInspectionDate: date,
+    inspectionIntervalDays: interval,
+  });
+  const machines = await Promise.all(
+    fc.sample(dates, { seed: 9, numRuns: 25 }).map(company.addMachine)
+  );
+  await run();
+  const expected = machines.flatMap((machine) =>
+    serviceCycles.flatMap((kind) => {
+      const dueDate = nextServiceDate(machine, kind);
+      return dueDate && dueDate <= day(30) ? [`${machine.id} ${kind} ${dueDate}`] : [];
+    })
+  );
+  const raised = (await list()).map(
+    (alert) => `${alert.equipmentId} ${alert.kind} ${alert.dueDate}`
+  );
+  expect(raised.length).toBeGreaterThan(10);
+  expect(raised.sort()).toEqual(expected.sort());
 });

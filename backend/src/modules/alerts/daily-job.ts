@@ -11,7 +11,7 @@ import { getOrganisation, listOrganisations } from '../organisation/service';
 import { readRules } from './rules';
 import { alerts } from './tables';
 
-/** When each kind falls due for the row `machine`. A cycle never yet done counts from install. */
+/** `nextServiceDate` for the row `machine`, so that no machine has to leave the database. */
 const DUE_DATES: Record<AlertKind, SQL> = {
   warranty: sql`machine.warranty_end`,
   maintenance: sql`coalesce(machine.last_maintenance_date, machine.install_date)

@@ -15,6 +15,7 @@ import { recordMessages } from './records';
 import { knowledgeMessages } from './knowledge';
 import { settingsMessages } from './settings';
 import { shellMessages } from './shell';
+import { statisticsMessages } from './statistics';
 import { termMessages } from './terms';
 import { validationMessages } from './validation';
 
@@ -36,6 +37,7 @@ export const catalogues = [
   knowledgeMessages,
   settingsMessages,
   shellMessages,
+  statisticsMessages,
   termMessages,
   validationMessages,
 ] as const;

@@ -44,7 +44,8 @@ export function Screen({
   );
 }
 
-function Scroller({
+/** The scrolling page of a screen, for a tab whose siblings scroll themselves. */
+export function Scroller({
   onRefresh,
   children,
 }: Pick<ScreenProps, 'onRefresh' | 'children'>): ReactElement {

@@ -1,11 +1,12 @@
 import type { RouteInput } from '@after-sales/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { NoData } from '@/components/common/QueryState';
+import { NoData, type QueryProgress } from '@/components/common/QueryState';
 import { SearchBox } from '@/components/lists/SearchBox';
 import { Button, EmptyState, MenuRow, Sheet, Stack } from '@/components/ui';
 import { useApiList, type ListItem, type ListRoute } from '@/hooks/useApiList';
 import { useT } from '@/hooks/useT';
+import { hasWords } from '@/lib/text-search';
 import { ChosenValue } from './ChosenValue';
 import { Field, useBinding, type Bound, type FieldProps } from './Field';
 
@@ -13,6 +14,8 @@ interface Choices<R extends ListRoute> {
   route: R;
   /** Fixed filters, such as `{ active: true }`. */
   query?: Record<string, string | number | boolean | undefined>;
+  /** The device's own copy of the choices, searched here instead of on the server. */
+  kept?: QueryProgress & { data: unknown; items: ListItem<R>[] };
   describe: (item: ListItem<R>) => { title: string; hint?: string | null };
 }
 
@@ -21,40 +24,50 @@ interface PickerListProps<R extends ListRoute> extends Choices<R> {
   onPick: (item: ListItem<R>) => void;
 }
 
+const PAGE_SIZE = 20;
+
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
 /** A search box above the matching items of a list route. */
 export function PickerList<R extends ListRoute>({
   route,
   query,
+  kept,
   describe,
   label,
   onPick,
 }: PickerListProps<R>): ReactElement {
   const t = useT();
   const [q, setQ] = useState('');
-  const input: unknown = { query: { ...query, q, limit: 20 } };
-  const list = useApiList(route, input as RouteInput<R>);
+  const input: unknown = { query: { ...query, q, limit: PAGE_SIZE } };
+  const fetched = useApiList(route, input as RouteInput<R>, { enabled: !kept });
+  const [keptLimit, setKeptLimit] = useState(PAGE_SIZE);
+  const matches = kept?.items.filter((item) => hasWords(Object.values(describe(item)), q));
+  const list = kept ?? fetched;
+  const items = matches?.slice(0, keptLimit) ?? fetched.items;
+  const hasMore = matches ? matches.length > keptLimit : fetched.hasNextPage;
+  const showMore = (): void =>
+    kept ? setKeptLimit(keptLimit + PAGE_SIZE) : void fetched.fetchNextPage();
   return (
     <Stack gap="xs">
       <SearchBox label={`${t('common.search')}: ${label}`} value={q} onChange={setQ} />
-      {!list.data && <NoData query={list} />}
-      {list.data && list.items.length === 0 && (
+      {list.data === undefined && <NoData query={list} />}
+      {list.data !== undefined && items.length === 0 && (
         <EmptyState
           icon="search-outline"
           title={t(q ? 'common.noMatches' : 'common.nothingToChoose')}
         />
       )}
-      {list.items.map((item) => (
+      {items.map((item) => (
         <MenuRow key={idOf(item)} {...describe(item)} onPress={() => onPick(item)} />
       ))}
-      {list.hasNextPage && (
+      {hasMore && (
         <Button
           compact
           variant="ghost"
           label={t('common.loadMore')}
-          loading={list.isFetchingNextPage}
-          onPress={() => void list.fetchNextPage()}
+          loading={fetched.isFetchingNextPage}
+          onPress={showMore}
         />
       )}
     </Stack>

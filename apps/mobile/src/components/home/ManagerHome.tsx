@@ -1,5 +1,6 @@
 import { orderRoutes } from '@after-sales/contract';
 import { useState, type ReactElement } from 'react';
+import { TodaysAlerts } from '@/components/alerts/TodaysAlerts';
 import { NoData } from '@/components/common/QueryState';
 import { OrderTile } from '@/components/desk/OrderTile';
 import { UnassignedQueue } from '@/components/desk/UnassignedQueue';
@@ -93,6 +94,7 @@ export function ManagerHome(): ReactElement {
           <Stack>
             <SectionHeading title={t('home.attention')} />
             <NeedingAttention />
+            <TodaysAlerts />
             {counts && (
               <>
                 <SectionHeading title={t('home.byStatus')} />

@@ -1,6 +1,6 @@
 import type { Role } from '@after-sales/contract';
 import type { ComponentType, ReactElement } from 'react';
-import { OrdersScreen } from '@/components/orders/list/OrdersScreen';
+import { StorekeeperHome } from '@/components/parts/StorekeeperHome';
 import { useAccount } from '@/hooks/useAccount';
 import { CustomerHome } from './CustomerHome';
 import { EngineerHome } from './EngineerHome';
@@ -10,7 +10,7 @@ const homes: Record<Role, ComponentType> = {
   admin: ManagerHome,
   dispatcher: ManagerHome,
   engineer: EngineerHome,
-  storekeeper: OrdersScreen,
+  storekeeper: StorekeeperHome,
   customer: CustomerHome,
 };
 

@@ -10,10 +10,9 @@ import { useCan } from '@/hooks/useCan';
 import { useWorksOffline } from '@/hooks/useLocalData';
 import { useOfflineCatalogue } from '@/hooks/useOfflineCatalogue';
 import { useT } from '@/hooks/useT';
+import { hasWords } from '@/lib/text-search';
 import { FaultSheet } from './FaultSheet';
 import { Tags, type LibraryProps } from './library-parts';
-
-const plain = (text: string): string => text.normalize('NFKC').toLowerCase();
 
 /** Engineers search the copy on their device, so that it works at the machine. */
 function useFaults(q = '') {
@@ -21,11 +20,9 @@ function useFaults(q = '') {
   const fromServer = useApiList(faultEntryRoutes.list, { query: { q } }, { enabled: !onDevice });
   const cached = useOfflineCatalogue(faultEntryRoutes.list, { enabled: onDevice });
   if (!onDevice) return fromServer;
-  const words = plain(q).split(/\s+/);
-  const items = cached.items.filter(({ model, symptom, cause, fix, tags }) => {
-    const text = plain([model, symptom, cause, fix, ...tags].join(' '));
-    return words.every((word) => text.includes(word));
-  });
+  const items = cached.items.filter(({ model, symptom, cause, fix, tags }) =>
+    hasWords([model, symptom, cause, fix, ...tags], q)
+  );
   return { ...cached, items };
 }
 

@@ -1,4 +1,9 @@
-import type { customerRoutes, equipmentRoutes, userRoutes } from '@after-sales/contract';
+import type {
+  customerRoutes,
+  equipmentRoutes,
+  partRoutes,
+  userRoutes,
+} from '@after-sales/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -9,7 +14,7 @@ import { refreshQueries } from '@/lib/query-client';
 import type { MasterList } from './RecordScreen';
 
 interface RecordActionsProps {
-  routes: typeof customerRoutes | typeof equipmentRoutes | typeof userRoutes;
+  routes: typeof customerRoutes | typeof equipmentRoutes | typeof userRoutes | typeof partRoutes;
   list: MasterList;
   record: { id: string; active: boolean };
   name: string;

@@ -6,7 +6,7 @@ import { useT } from '@/hooks/useT';
 import { refreshQueries } from '@/lib/query-client';
 
 /** Names both a list's address and its messages. */
-export type MasterList = 'customers' | 'equipment' | 'staff';
+export type MasterList = 'customers' | 'equipment' | 'staff' | 'parts';
 
 interface RecordScreenProps<Item> {
   list: MasterList;
@@ -17,7 +17,7 @@ interface RecordScreenProps<Item> {
   children: (item: Item) => ReactNode;
 }
 
-/** The frame of one customer's, machine's or person's screen. */
+/** The frame of one customer's, machine's, person's or part's screen. */
 export function RecordScreen<Item extends { active: boolean }>({
   list,
   query,

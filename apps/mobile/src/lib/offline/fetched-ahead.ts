@@ -3,6 +3,8 @@ import {
   faultEntryRoutes,
   openStatuses,
   orderRoutes,
+  partRequestRoutes,
+  partRoutes,
   routeUrl,
   type AnyRouteInput,
   type Order,
@@ -27,6 +29,10 @@ export function openOrdersOf(equipmentId: string): RouteInput<typeof orderRoutes
   return { query: { equipmentId, status: openStatuses.join() } };
 }
 
+export function partRequestsOf(workOrderId: string): RouteInput<typeof partRequestRoutes.list> {
+  return { query: { workOrderId, limit: 200 } };
+}
+
 /** For each of the engineer's orders, and again whenever its version changes. */
 export function readsForOrder(order: Order): (string | null)[] {
   const { equipmentId } = order;
@@ -34,6 +40,7 @@ export function readsForOrder(order: Order): (string | null)[] {
     equipmentId && read(equipmentRoutes.get, { params: { id: equipmentId } }),
     equipmentId && read(orderRoutes.list, machineHistory(equipmentId)),
     equipmentId && read(orderRoutes.list, openOrdersOf(equipmentId)),
+    read(partRequestRoutes.list, partRequestsOf(order.id)),
   ];
 }
 
@@ -41,4 +48,4 @@ export function readsForOrder(order: Order): (string | null)[] {
 export const generalReads: string[] = [];
 
 /** Lists that are kept whole. */
-export const catalogues: ListRoute[] = [faultEntryRoutes.list];
+export const catalogues: ListRoute[] = [faultEntryRoutes.list, partRoutes.list];

@@ -1,6 +1,7 @@
 import type { Action } from '@after-sales/contract';
 import type { MessageKey } from '@after-sales/locales';
 import type { ComponentType } from 'react';
+import { OrderPartsTab } from '@/components/parts/OrderPartsTab';
 import type { LocalOrder } from '@/lib/offline/order-preview';
 import type { OrderProps } from '../order.utils';
 import { GeneralTab } from './GeneralTab';
@@ -17,4 +18,5 @@ interface OrderTab {
 
 export const orderTabs: OrderTab[] = [
   { value: 'general', label: 'order.tab.general', Content: GeneralTab, access: 'order.read' },
+  { value: 'parts', label: 'parts.title', Content: OrderPartsTab, access: 'part.read' },
 ];

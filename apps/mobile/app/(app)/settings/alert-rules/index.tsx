@@ -1,0 +1,1 @@
+export { AlertRulesScreen as default } from '@/components/alerts/AlertRulesScreen';

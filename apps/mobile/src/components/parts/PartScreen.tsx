@@ -1,0 +1,104 @@
+import { partRequestRoutes, partRoutes, type Part } from '@after-sales/contract';
+import { useState, type ReactElement } from 'react';
+import { RecordActions } from '@/components/master-data/RecordActions';
+import { RecordScreen } from '@/components/master-data/RecordScreen';
+import { Button, Card, Columns, FactRow, Row, SectionHeading, Stack, Text } from '@/components/ui';
+import { useApiList } from '@/hooks/useApiList';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
+import { useFormats } from '@/hooks/useFormats';
+import { useT } from '@/hooks/useT';
+import { PagedRows } from './PagedRows';
+import { StockBadge } from './PartCard';
+import { PartFormSheet } from './PartFormSheet';
+import { RequestCard } from './RequestCard';
+import { RequestFormSheet } from './RequestFormSheet';
+import { OPEN_REQUESTS } from './requests.utils';
+import { StockLedger } from './StockLedger';
+import { StockMoveSheet, type MoveReason } from './StockMoveSheet';
+
+function PartDetail({ part }: { part: Part }): ReactElement {
+  const t = useT();
+  const can = useCan();
+  const formats = useFormats();
+  const [sheet, setSheet] = useState<MoveReason | 'request'>();
+  const close = (): void => setSheet(undefined);
+  const requests = useApiList(partRequestRoutes.list, {
+    query: { partId: part.id, ...OPEN_REQUESTS, limit: 5 },
+  });
+  const editable = can('part.edit');
+
+  return (
+    <>
+      <Columns minWidth={380} gap="xl">
+        <Stack>
+          <Card>
+            <Text variant="strong">{part.name}</Text>
+            <Row wrap>
+              <Text variant="display">{part.stock}</Text>
+              <Text grow color="secondary">
+                {t('parts.unitsInStock', { unit: part.unit })}
+              </Text>
+              <StockBadge part={part} />
+            </Row>
+            <FactRow mono label={t('parts.unitPrice')} value={formats.money(part.unitPrice)} />
+            <FactRow mono label={t('parts.minStock')} value={`${part.minStock} ${part.unit}`} />
+            <FactRow label={t('parts.category')} value={part.categoryName} />
+          </Card>
+          <Columns minWidth={136} gap="sm">
+            {editable && (
+              <Button compact label={t('parts.receive')} onPress={() => setSheet('receive')} />
+            )}
+            {editable && (
+              <Button
+                compact
+                variant="outline"
+                label={t('parts.adjust')}
+                onPress={() => setSheet('adjust')}
+              />
+            )}
+            {part.active && (
+              <Button
+                compact
+                variant={editable ? 'outline' : 'primary'}
+                label={t('parts.add.request')}
+                onPress={() => setSheet('request')}
+              />
+            )}
+          </Columns>
+          <SectionHeading title={t('parts.openRequests')} />
+          <PagedRows
+            list={requests}
+            empty={t('parts.noOpenRequests')}
+            row={(request) => <RequestCard key={request.id} request={request} />}
+          />
+        </Stack>
+        {can('stock.read') && <StockLedger partId={part.id} />}
+      </Columns>
+      {editable && (
+        <RecordActions routes={partRoutes} list="parts" record={part} name={part.code} />
+      )}
+      {sheet === 'request' ? (
+        <RequestFormSheet part={part} onClose={close} />
+      ) : (
+        sheet && <StockMoveSheet part={part} reason={sheet} onClose={close} />
+      )}
+    </>
+  );
+}
+
+export function PartScreen({ id }: { id: string }): ReactElement {
+  return (
+    <RecordScreen
+      list="parts"
+      query={useApiQuery(partRoutes.get, { params: { id } })}
+      heading={({ code }) => ({ title: code })}
+      form={
+        useCan()('part.edit') &&
+        ((part, onClose) => <PartFormSheet part={part} onClose={onClose} />)
+      }
+    >
+      {(part) => <PartDetail part={part} />}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { partRequestRoutes, partRoutes, stockRoutes } from '@after-sales/contract';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '@/components/home/HomeScreen';
+import { Columns, EmptyState, SectionHeading, Stack } from '@/components/ui';
+import { useApiList } from '@/hooks/useApiList';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useT } from '@/hooks/useT';
+import { useToday } from '@/hooks/useToday';
+import { PagedRows } from './PagedRows';
+import { PartCard } from './PartCard';
+import { RequestCard } from './RequestCard';
+import { OPEN_REQUESTS } from './requests.utils';
+import { StockTiles } from './StockTiles';
+
+const limit = 10;
+
+export function StorekeeperHome(): ReactElement {
+  const t = useT();
+  const stock = useApiQuery(stockRoutes.stats, { query: { from: useToday() } }).data?.stock;
+  const requests = useApiList(partRequestRoutes.list, { query: { ...OPEN_REQUESTS, limit } });
+  const low = useApiList(partRoutes.list, { query: { low: true, sort: 'stock', limit } });
+  return (
+    <HomeScreen>
+      <StockTiles stock={stock} />
+      {stock?.parts === 0 && (
+        <EmptyState
+          icon="cube-outline"
+          title={t('parts.empty')}
+          hint={t('parts.emptyHint')}
+          action={{ icon: 'add', label: t('parts.add.part'), href: '/parts?add=1' }}
+        />
+      )}
+      <Columns minWidth={380} gap="xl">
+        <Stack>
+          <SectionHeading title={t('parts.openRequests')} />
+          <PagedRows
+            list={requests}
+            empty={t('parts.noOpenRequests')}
+            row={(request) => <RequestCard key={request.id} request={request} />}
+          />
+        </Stack>
+        <Stack>
+          <SectionHeading title={t('parts.lowStock')} />
+          <PagedRows
+            list={low}
+            empty={t('parts.noneLow')}
+            row={(part) => <PartCard key={part.id} part={part} />}
+          />
+        </Stack>
+      </Columns>
+    </HomeScreen>
+  );
+}
