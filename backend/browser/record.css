@@ -7,6 +7,25 @@
   margin: 16px 0 8px;
   font-size: 14px;
 }
+.record > p {
+  margin-bottom: 12px;
+}
+.record span.typed {
+  margin: 0;
+}
+.fact.wide {
+  display: block;
+}
+.fact.wide dd {
+  text-align: left;
+}
+.record caption {
+  display: block;
+  margin-bottom: 10px;
+  color: var(--muted);
+  font-size: 13px;
+  text-align: left;
+}
 .record .fact dt {
   max-width: 45%;
 }
@@ -78,5 +97,16 @@
   text-align: left;
 }
 .record td:first-child::before {
+  content: none;
+}
+.record .pairs tr {
+  display: flex;
+  justify-content: space-between;
+}
+.record .pairs td + td {
+  flex: none;
+  margin-left: 16px;
+}
+.record .pairs td::before {
   content: none;
 }

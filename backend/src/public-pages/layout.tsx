@@ -74,9 +74,16 @@ export function ServicePhone({ t, organisation }: { t: Translate; organisation: 
   ) : null;
 }
 
-export function Fact({ label, children }: { label: string; children: ComponentChildren }): VNode {
+interface FactProps {
+  label: string;
+  /** Puts a long value under its label. */
+  wide?: boolean;
+  children: ComponentChildren;
+}
+
+export function Fact({ label, wide, children }: FactProps): VNode {
   return (
-    <div class="fact">
+    <div class={wide ? 'fact wide' : 'fact'}>
       <dt>{label}</dt>
       <dd>{children}</dd>
     </div>

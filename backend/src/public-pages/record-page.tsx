@@ -22,7 +22,8 @@ function CellText({ cell }: { cell: Cell }): VNode {
 /** On a phone each row becomes a small card, whose values the stylesheet labels by `data-label`. */
 function TableBlock({ columns, rows }: Table): VNode {
   return (
-    <table class="card">
+    <table class={columns.length === 2 ? 'card pairs' : 'card'}>
+      <caption>{columns[0]?.title}</caption>
       <thead>
         <tr>
           {columns.map(({ title }) => (
@@ -57,8 +58,8 @@ function BlockView({ block, reader, token }: LinkProps & { block: Block }): VNod
     case 'facts':
       return (
         <dl class="card">
-          {block.facts.map(({ label, value }) => (
-            <Fact label={label}>
+          {block.facts.map(({ label, value, wide }) => (
+            <Fact label={label} wide={wide}>
               <CellText cell={value} />
             </Fact>
           ))}

@@ -4,3 +4,4 @@ export { formWith, testPhoto, type Client, type Reply } from './client';
 export { openLiveStream } from './live';
 export { runCommand, setUpOrganisation, spawnServer, type ServerProcess } from './process';
 export { pdfPages, pdfText } from './pdf';
+export { completeOrder } from './completed-order';

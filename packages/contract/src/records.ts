@@ -7,6 +7,7 @@ import { orderSchema, orderTypes } from './orders';
 import { organisationSchema } from './organisation';
 import { pageQuerySchema } from './reports';
 import { route } from './route';
+import { filledReportSchema, machineFactsSchema } from './task-results';
 
 /** What completion freezes. Stored for good: add only optional fields, or a new `formatVersion`. */
 export const snapshotSchema = orderSchema
@@ -43,6 +44,8 @@ export const snapshotSchema = orderSchema
       z.object({ id, start: z.string(), end: z.string().nullable(), remote: z.boolean() })
     ),
     timeline: z.array(orderEventSchema),
+    /** With its own copy of the checklist's labels and limits. */
+    report: filledReportSchema,
     parts: z.array(
       z.object({ code: z.string(), name: z.string(), unit: z.string(), quantity: z.number() })
     ),
@@ -122,6 +125,9 @@ export const correctionInputSchema = z.object({
   internal: z.boolean().optional(),
 });
 
+const historySchema = machineFactsSchema.extend({ records: z.int(), repairs: z.int() });
+export type MachineHistory = z.infer<typeof historySchema>;
+
 const read = { method: 'GET', access: 'record.read' } as const;
 const byLink = { method: 'GET', access: 'public', query: pageQuerySchema } as const;
 
@@ -167,6 +173,19 @@ export const recordRoutes = {
     summary: 'Annex a correction. The record itself never changes',
     body: correctionInputSchema,
     reply: recordSchema,
+  }),
+  history: route({
+    ...read,
+    path: '/equipment/:id/history',
+    summary: "What a machine's records add up to: configuration, downtime and accuracy",
+    reply: historySchema,
+  }),
+  historyPdf: route({
+    ...read,
+    path: '/equipment/:id/history/pdf',
+    summary: "A machine's whole history as one PDF",
+    query: pageQuerySchema,
+    produces: 'file',
   }),
   linkPage: route({
     ...byLink,

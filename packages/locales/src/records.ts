@@ -1,12 +1,23 @@
-import { ratingItems, type Annex, type OrderEvent, type Snapshot } from '@after-sales/contract';
-import type { Formats } from './formats';
-import type { Translate } from './translate';
+import {
+  ratingItems,
+  type Annex,
+  type Language,
+  type OrderEvent,
+  type Snapshot,
+} from '@after-sales/contract';
+import { formatsFor, type Formats } from './formats';
+import { translators, type Translate } from './translate';
 
 // How a record reads, the same in the app, on the tracking page and in print.
 
 export interface Wording {
+  language: Language;
   t: Translate;
   formats: Formats;
+}
+
+export function wordingFor(language: Language, place: Snapshot['organisation']): Wording {
+  return { language, t: translators[language], formats: formatsFor(language, place) };
 }
 
 export interface LabelledText {
@@ -35,12 +46,6 @@ export function eventTitle({ kind, contactName, remote }: OrderEvent, t: Transla
 export const recordTitle = ({ type }: Pick<Snapshot, 'type'>, t: Translate): string =>
   t('record.title', { type: t(`orderType.${type}`) });
 
-export function durationText(totalMinutes: number, t: Translate): string {
-  const rounded = Math.round(totalMinutes);
-  const values = { hours: Math.floor(rounded / 60), minutes: rounded % 60 };
-  return t(values.hours > 0 ? 'record.hoursMinutes' : 'record.minutes', values);
-}
-
 export function unsignedText({ noSignatureReason: reason }: Snapshot, t: Translate): string {
   return reason ? t('record.unsignedBecause', { reason }) : t('record.unsigned');
 }
@@ -49,19 +54,21 @@ export function warrantyText(
   { warranty, warrantyEnd }: Pick<NonNullable<Snapshot['machine']>, 'warranty' | 'warrantyEnd'>,
   { t, formats }: Wording
 ): string {
-  return dotted(t(`warranty.${warranty}`), warrantyEnd && formats.date(warrantyEnd));
+  if (warranty === 'unknown' || !warrantyEnd) return t('warranty.unknown');
+  return t(`record.warranty.${warranty}`, { date: formats.date(warrantyEnd) });
 }
 
-export function recordFacts(snapshot: Snapshot, { t, formats }: Wording): LabelledText[] {
+export function recordFacts(snapshot: Snapshot, wording: Wording): LabelledText[] {
+  const { t, formats } = wording;
   const { customer, machine, faultType } = snapshot;
   return labelled(
     [t('field.customer'), customer.name],
-    [t('field.contactName'), dotted(snapshot.contactName, snapshot.contactPhone)],
+    [t('record.contact'), dotted(snapshot.contactName, snapshot.contactPhone)],
     [t('field.address'), customer.address],
     [t('record.location'), machine?.location],
     [t('field.model'), machine?.model],
     [t('field.serialNo'), machine?.serialNo],
-    [t('field.warranty'), machine && warrantyText(machine, { t, formats })],
+    [t('field.warranty'), machine && warrantyText(machine, wording)],
     [t('field.engineer'), snapshot.engineer?.name],
     [t('record.created'), formats.dateTime(snapshot.createdAt)],
     [t('record.completed'), formats.dateTime(snapshot.completedAt)],

@@ -2,16 +2,14 @@ import type { Language, OrderEvent, ServiceRecord, Snapshot } from '@after-sales
 import {
   annexFacts,
   dotted,
-  durationText,
   eventTitle,
-  formatsFor,
   recordFacts,
   recordTitle,
-  translators,
   unsignedText,
+  wordingFor,
   type Wording,
 } from '@after-sales/locales';
-import { visitMilliseconds } from '@after-sales/rules';
+import { durationText, visitMinutes } from '@after-sales/rules';
 import {
   letterheadOf,
   section,
@@ -20,10 +18,7 @@ import {
   type Cell,
   type PrintDocument,
 } from '../../core/pdf';
-
-export function wordingFor(language: Language, place: Snapshot['organisation']): Wording {
-  return { t: translators[language], formats: formatsFor(language, place) };
-}
+import { reportBlocks } from './report-blocks';
 
 function visitBlocks({ visits, completedAt }: Snapshot, { t, formats }: Wording): Block[] {
   return tableOf(
@@ -37,7 +32,7 @@ function visitBlocks({ visits, completedAt }: Snapshot, { t, formats }: Wording)
       t(visit.remote ? 'record.remote' : 'record.onSite'),
       formats.dateTime(visit.start),
       formats.dateTime(visit.end ?? completedAt),
-      durationText(visitMilliseconds(visit, new Date(completedAt)) / 60_000, t),
+      durationText(visitMinutes(visit, new Date(completedAt)), t),
     ])
   );
 }
@@ -138,6 +133,7 @@ export function workBlocks({ snapshot }: ServiceRecord, wording: Wording): Block
     { kind: 'facts', facts: recordFacts(snapshot, wording) },
     ...section(t('record.request'), [{ kind: 'paragraph', text: snapshot.description }]),
     ...section(t('field.resolution'), [{ kind: 'paragraph', text: snapshot.resolution }]),
+    ...reportBlocks(snapshot.report, wording),
     ...section(t('record.parts'), partBlocks(snapshot, wording)),
   ];
 }
@@ -160,6 +156,13 @@ export function annexBlocks({ annexes }: ServiceRecord, wording: Wording): Block
   return section(t('record.annexes'), blocks);
 }
 
+function correctionNotice({ annexes }: ServiceRecord, { t }: Wording): Block[] {
+  if (!annexes.some(({ kind }) => kind === 'correction')) return [];
+  return [
+    { kind: 'paragraph', text: { text: t('record.corrected'), tone: 'warning', bold: true } },
+  ];
+}
+
 /** It draws only what the given copy holds, so a customer's cannot leak what was taken out of it. */
 export function recordDocument(record: ServiceRecord, language: Language): PrintDocument {
   const { snapshot } = record;
@@ -174,6 +177,7 @@ export function recordDocument(record: ServiceRecord, language: Language): Print
     issuedAt: record.annexes.at(-1)?.at ?? snapshot.completedAt,
     footer: `SHA-256 ${record.contentHash}`,
     blocks: [
+      ...correctionNotice(record, wording),
       ...workBlocks(record, wording),
       ...section(t('record.visits'), visitBlocks(snapshot, wording)),
       ...section(t('record.timeline'), timelineBlocks(snapshot, wording)),

@@ -1,5 +1,12 @@
-import { snapshotSchema, type Snapshot } from '@after-sales/contract';
-import { calendarDateAt, visitsOf, warrantyOn } from '@after-sales/rules';
+import { snapshotSchema, type FilledReport, type Snapshot } from '@after-sales/contract';
+import {
+  calendarDateAt,
+  entriesOf,
+  taskTypes,
+  visitsOf,
+  warrantyOn,
+  type ReportField,
+} from '@after-sales/rules';
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { wordsOf } from '../../core/database/filters';
@@ -7,6 +14,7 @@ import { mediaFiles } from '../media/tables';
 import { readOrder, type OrderActor } from '../orders/service';
 import { getOrganisation } from '../organisation/service';
 import { partsUsedOn } from '../parts/service';
+import { finalReportOf } from '../tasks/service';
 import { customersCopyOf, fileKeysOf } from './copies';
 import { hashOf } from './hash';
 import { recordFiles, records } from './tables';
@@ -25,6 +33,7 @@ async function snapshotOf(ctx: Context, actor: OrderActor, id: string): Promise<
     engineer: order.assignee,
     visits: visitsOf(events),
     timeline: events,
+    report: await finalReportOf(ctx, id),
     parts: await partsUsedOn(ctx, id),
     files: [],
   });
@@ -38,9 +47,23 @@ async function snapshotOf(ctx: Context, actor: OrderActor, id: string): Promise<
   return { ...snapshot, files };
 }
 
+function typedTextsOf({ checklist, report }: FilledReport): (string | undefined)[] {
+  const { fields, lists } = taskTypes[checklist.type];
+  const isText = ({ kind }: ReportField): boolean => kind === 'line' || kind === 'paragraph';
+  return [
+    ...fields.filter(isText).map(({ key }) => report.fields[key]),
+    ...lists.flatMap(({ key, columns }) =>
+      entriesOf(report, key).flatMap((entry) =>
+        columns.filter(isText).map((column) => entry[column.key])
+      )
+    ),
+    ...Object.values(report.rows).map(({ note }) => note),
+  ];
+}
+
 /** Customers search too, so only what their copy shows is searchable. */
 function searchWordsOf(snapshot: Snapshot): string {
-  const { number, customer, machine, engineer, timeline, parts, ...order } =
+  const { number, customer, machine, engineer, timeline, parts, report, ...order } =
     customersCopyOf(snapshot);
   return wordsOf(
     number.replace('WO-', ''),
@@ -52,6 +75,7 @@ function searchWordsOf(snapshot: Snapshot): string {
     machine?.serialNo,
     engineer?.name,
     ...timeline.map(({ text }) => text),
+    ...typedTextsOf(report),
     ...parts.map(({ code, name }) => `${code} ${name}`)
   );
 }

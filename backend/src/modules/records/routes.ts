@@ -1,9 +1,13 @@
 import { recordRoutes } from '@after-sales/contract';
 import type { Module } from '../../core/http/router';
+import { sendFile } from '../../core/http/send-file';
+import { renderPdf } from '../../core/pdf';
+import { getMachine } from '../equipment/service';
 import { stepTaken } from '../orders/service';
 import { addAnnex } from './annexes';
 import { freezeRecord } from './freeze';
 import { verifyRecord } from './hash';
+import { historyDocument, historyOf } from './history';
 import { sendRecordPdf } from './pdf';
 import { copyFor, getRecord, listRecords } from './read';
 
@@ -32,5 +36,18 @@ export const recordsModule: Module = (router, ctx) => {
     const part = internal ? { internal: content } : { shared: content };
     await addAnnex(ctx, actor, { id, workOrderId, kind: 'correction', ...part });
     return getRecord(ctx, actor, workOrderId);
+  });
+  router.handle(recordRoutes.history, async ({ actor, params }) => {
+    const { id } = await getMachine(ctx, actor, params.id);
+    return historyOf(ctx, actor, id);
+  });
+  router.handle(recordRoutes.historyPdf, async ({ actor, params, query, language, reply }) => {
+    const document = await historyDocument(ctx, actor, params.id, query.lang ?? language);
+    const fileName = `${document.title} ${document.reference}.pdf`;
+    return sendFile(reply, {
+      content: await renderPdf(ctx, document),
+      mime: 'application/pdf',
+      fileName,
+    });
   });
 };

@@ -4,6 +4,7 @@ import { OrderRow } from '@/components/master-data/OrderRow';
 import { RecordActions } from '@/components/master-data/RecordActions';
 import { RecordScreen } from '@/components/master-data/RecordScreen';
 import { RelatedRows } from '@/components/master-data/RelatedRows';
+import { MachineStory } from '@/components/records/MachineStory';
 import { Columns, SectionHeading, Stack } from '@/components/ui';
 import { useCan } from '@/hooks/useCan';
 import { useOfflineQuery } from '@/hooks/useOfflineQuery';
@@ -39,6 +40,7 @@ export function MachineScreen({ id }: { id: string }): ReactElement {
               <QrCard machine={machine} />
             </Stack>
           </Columns>
+          <MachineStory machine={machine} />
           {edits && (
             <RecordActions
               routes={equipmentRoutes}

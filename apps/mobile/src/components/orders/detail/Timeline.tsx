@@ -1,5 +1,5 @@
-import type { EventKind } from '@after-sales/contract';
-import type { MessageKey } from '@after-sales/locales';
+import type { EventKind, Order } from '@after-sales/contract';
+import { eventTitle } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoRow } from '@/components/media';
@@ -8,7 +8,7 @@ import { colors, space, type Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
 import type { LocalEvent } from '@/lib/offline/order-preview';
-import { joined, type OrderProps } from '../order.utils';
+import { joined } from '../order.utils';
 
 const eventTones: Record<EventKind, Tone> = {
   created: 'warning',
@@ -24,11 +24,6 @@ const eventTones: Record<EventKind, Tone> = {
   cancelled: 'error',
   settled: 'slate',
 };
-
-function titleOf({ kind, contactName, remote }: LocalEvent): MessageKey {
-  if (contactName) return kind === 'created' ? 'event.reported' : 'event.reportedAgain';
-  return kind === 'check_in' && remote ? 'event.remoteCheckIn' : `event.${kind}`;
-}
 
 function EventMarks({ event }: { event: LocalEvent }): ReactElement | null {
   const t = useT();
@@ -67,7 +62,7 @@ function EventRow({ event, repeats, last }: EventRowProps): ReactElement {
         {!last && <View style={styles.line} />}
       </View>
       <Stack grow gap="xs" style={!last && styles.spaced}>
-        <Text variant="label">{t(titleOf(event))}</Text>
+        <Text variant="label">{eventTitle(event, t)}</Text>
         <Text variant="caption" color="muted" selectable>
           {joined(
             formats.dateTime(event.at),
@@ -96,8 +91,12 @@ function EventRow({ event, repeats, last }: EventRowProps): ReactElement {
   );
 }
 
+interface TimelineProps {
+  order: Pick<Order, 'description' | 'resolution' | 'rating'> & { events: readonly LocalEvent[] };
+}
+
 /** Newest first, so that what was just done is the first thing read. */
-export function Timeline({ order }: OrderProps): ReactElement {
+export function Timeline({ order }: TimelineProps): ReactElement {
   const t = useT();
   const shownAbove: Partial<Record<EventKind, string | null>> = {
     created: order.description,

@@ -1,4 +1,4 @@
-import { visitMilliseconds, visitsOf, type Visit } from '@after-sales/rules';
+import { visitMilliseconds, visitMinutes, visitsOf, type Visit } from '@after-sales/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Dot, Row, SectionHeading, Stack, Text } from '@/components/ui';
@@ -54,7 +54,7 @@ export function PastVisits({ order }: OrderProps): ReactElement | null {
       <SectionHeading title={t('order.visits')} />
       <Card>
         {visits.map((visit) => {
-          const minutes = Math.round(visitMilliseconds(visit, now) / 60_000);
+          const minutes = visitMinutes(visit, now);
           return (
             <Row key={visit.id}>
               <Text grow variant="small" color="secondary">
