@@ -10,6 +10,7 @@ import { orderMessages } from './orders';
 import { partMessages } from './parts';
 import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
+import { taskScreenMessages } from './task-screens';
 import { taskTypeMessages } from './task-types';
 import { recordMessages } from './records';
 import { knowledgeMessages } from './knowledge';
@@ -32,6 +33,7 @@ export const catalogues = [
   partMessages,
   syncMessages,
   publicPageMessages,
+  taskScreenMessages,
   taskTypeMessages,
   recordMessages,
   knowledgeMessages,

@@ -1,3 +1,4 @@
+export * from './advice';
 export * from './built-in-checklists';
 export * from './definitions';
 export * from './effects';
@@ -5,3 +6,5 @@ export type { Tone } from './fields';
 export * from './present';
 export * from './values';
 export * from './verdicts';
+export * from './similar-faults';
+export * from './wall-time';

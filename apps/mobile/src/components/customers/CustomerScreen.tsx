@@ -14,6 +14,7 @@ import { PhoneFact } from '@/components/master-data/PhoneFact';
 import { RecordActions } from '@/components/master-data/RecordActions';
 import { RecordScreen } from '@/components/master-data/RecordScreen';
 import { RELATED_ROWS, RelatedRows } from '@/components/master-data/RelatedRows';
+import { TrainedOperators } from '@/components/reports/TrainedOperators';
 import { PersonFormSheet } from '@/components/staff/PersonFormSheet';
 import { Card, Columns, FactRow, MenuRow, SectionHeading, Stack } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -66,6 +67,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
               />
             )}
           />
+          <TrainedOperators customerId={customer.id} />
         </Stack>
         <Stack gap="lg">
           <RelatedRows

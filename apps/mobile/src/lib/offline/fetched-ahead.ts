@@ -6,6 +6,7 @@ import {
   partRequestRoutes,
   partRoutes,
   routeUrl,
+  taskReportRoutes,
   type AnyRouteInput,
   type Order,
   type Route,
@@ -40,6 +41,7 @@ export function readsForOrder(order: Order): (string | null)[] {
     equipmentId && read(equipmentRoutes.get, { params: { id: equipmentId } }),
     equipmentId && read(orderRoutes.list, machineHistory(equipmentId)),
     equipmentId && read(orderRoutes.list, openOrdersOf(equipmentId)),
+    read(taskReportRoutes.kit, { params: { id: order.id } }),
     read(partRequestRoutes.list, partRequestsOf(order.id)),
   ];
 }

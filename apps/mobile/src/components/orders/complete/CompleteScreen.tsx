@@ -2,6 +2,7 @@ import { availableSteps } from '@after-sales/rules';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/common/Screen';
 import { SubmitBar } from '@/components/forms';
+import { useReport } from '@/components/reports/useReport';
 import { EmptyState } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
@@ -9,6 +10,7 @@ import { useT } from '@/hooks/useT';
 import { orderHref, type OrderProps } from '../order.utils';
 import { PhotosField, useWaitForPhotos } from '../PhotosField';
 import { OutcomeFields } from './OutcomeFields';
+import { ReportParts } from './ReportParts';
 import { SignOff } from './SignOff';
 import { useCompletionForm } from './useCompletionForm';
 
@@ -16,7 +18,8 @@ export function CompleteScreen({ order }: OrderProps): ReactElement {
   const t = useT();
   const now = useNow();
   const { user } = useAccount();
-  const form = useCompletionForm(order.id);
+  const filled = useReport(order).data;
+  const form = useCompletionForm(order.id, filled?.report);
   const [status, onBusyChange] = useWaitForPhotos(form);
   const { control } = form;
   const header = { title: t('complete.title'), eyebrow: order.number, back: orderHref(order) };
@@ -47,6 +50,7 @@ export function CompleteScreen({ order }: OrderProps): ReactElement {
         label={t('field.photos')}
         onBusyChange={onBusyChange}
       />
+      {user.id === order.assigneeId && <ReportParts order={order} form={form} filled={filled} />}
       <SignOff control={control} onBusyChange={onBusyChange} />
     </Screen>
   );

@@ -1,7 +1,8 @@
-import { eventInputSchemas, outcomes } from '@after-sales/contract';
+import { eventInputSchemas, outcomes, type TaskReport } from '@after-sales/contract';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
+import { reportDraftKey } from '@/components/reports/useReport';
 import { useApiForm, type ApiForm } from '@/hooks/useApiForm';
 import { useCan } from '@/hooks/useCan';
 import { useLocalDraft } from '@/hooks/useLocalDraft';
@@ -23,10 +24,11 @@ const draftSchema = z.object({
 });
 
 /** Call it once the device's storage has been read. What is entered is kept there until it is sent. */
-export function useCompletionForm(orderId: string): CompletionForm {
+export function useCompletionForm(orderId: string, report: TaskReport | undefined): CompletionForm {
   const take = useOrderStep(orderId);
   const manages = useCan()('order.manage');
   const { text, setText, clear } = useLocalDraft(`completion.v1:${orderId}`);
+  const reportDraft = useLocalDraft(reportDraftKey(orderId));
   const [saved] = useState(() => draftSchema.parse(JSON.parse(text || '{}')));
   const form = useApiForm({
     schema,
@@ -35,9 +37,12 @@ export function useCompletionForm(orderId: string): CompletionForm {
       await take({
         ...values,
         id,
+        // The record must hold the very report that the customer read.
+        report: manages ? undefined : report,
         ...(values.signatureKey ? { noSignatureReason: null } : { signerName: null }),
       });
       clear();
+      reportDraft.clear();
       router.dismissTo(`/orders/${orderId}${manages ? '' : '?ask=rating'}`);
     },
   });

@@ -2,6 +2,7 @@ import type { Action } from '@after-sales/contract';
 import type { MessageKey } from '@after-sales/locales';
 import type { ComponentType } from 'react';
 import { OrderPartsTab } from '@/components/parts/OrderPartsTab';
+import { ReportTab } from '@/components/reports/ReportTab';
 import type { LocalOrder } from '@/lib/offline/order-preview';
 import type { OrderProps } from '../order.utils';
 import { GeneralTab } from './GeneralTab';
@@ -18,5 +19,12 @@ interface OrderTab {
 
 export const orderTabs: OrderTab[] = [
   { value: 'general', label: 'order.tab.general', Content: GeneralTab, access: 'order.read' },
+  {
+    value: 'report',
+    label: 'taskReport.tab',
+    Content: ReportTab,
+    access: 'checklist.read',
+    shows: ({ status }) => status !== 'cancelled',
+  },
   { value: 'parts', label: 'parts.title', Content: OrderPartsTab, access: 'part.read' },
 ];

@@ -20,7 +20,10 @@ const taps = {
 } as const;
 
 type Tap = keyof typeof taps;
-export type SheetAction = Exclude<OrderAction, Tap | 'complete' | 'closeUnresolved' | 'followUp'>;
+export type SheetAction = Exclude<
+  OrderAction,
+  Tap | 'report' | 'complete' | 'closeUnresolved' | 'followUp'
+>;
 
 const isTap = (action: OrderAction): action is Tap => action in taps;
 
@@ -52,6 +55,7 @@ export function useOrderActions(order: LocalOrder): OrderActions {
   const start = (action: OrderAction): void => {
     if (tap.isPending) return;
     if (isTap(action)) tap.mutate(action);
+    else if (action === 'report') router.push(`/orders/${order.id}/report`);
     else if (action === 'complete' || action === 'closeUnresolved') {
       router.push(`/orders/${order.id}/complete`);
     } else if (action === 'followUp') router.push(`/orders/new?followUpOfId=${order.id}`);
