@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { costCategories, costLineSchema, costReason, payers } from './costs';
-import { calendarDate, decimal, id, text } from './fields';
+import { decimal, id, text } from './fields';
 import { listQuery, MAX_PAGE_SIZE, pageOf } from './lists';
 import { orderSummarySchema } from './orders';
 import { route } from './route';
+import { periodQuery } from './stock';
 
 const totals = { total: z.string(), customerPays: z.string(), companyBears: z.string() };
 
@@ -83,17 +84,12 @@ export type CostReportKind = (typeof costReportKinds)[number];
 export const ageBands = ['0-7', '8-30', '31-60', '61-90', '91+'] as const;
 export type AgeBand = (typeof ageBands)[number];
 
-const reportQuery = z.object({
+const reportQuery = periodQuery.safeExtend({
   kind: z.enum(costReportKinds),
-  from: calendarDate.optional(),
-  to: calendarDate.optional(),
   /** The `key` of one group, to narrow the report to it. */
   group: text(1, 200).optional(),
 });
 export type CostReportQuery = z.output<typeof reportQuery>;
-
-const inOrder = ({ from, to }: CostReportQuery): boolean => !from || !to || from <= to;
-const endsBeforeStart = { path: ['to'], message: 'validation.costRange' };
 
 export const costReportSchema = z.object({
   total: z.string(),
@@ -179,7 +175,7 @@ export const settlementRoutes = {
     path: '/settlement/report',
     access: 'cost.decide',
     summary: 'The totals of a report for a range of days, both included',
-    query: reportQuery.refine(inOrder, endsBeforeStart),
+    query: reportQuery,
     reply: costReportSchema,
   }),
   exportReport: route({
@@ -187,9 +183,7 @@ export const settlementRoutes = {
     path: '/settlement/report/export',
     access: 'cost.decide',
     summary: "A report's rows, for accounting",
-    query: reportQuery
-      .extend({ format: z.enum(['xlsx', 'csv']).default('xlsx') })
-      .refine(inOrder, endsBeforeStart),
+    query: reportQuery.safeExtend({ format: z.enum(['xlsx', 'csv']).default('xlsx') }),
     produces: 'file',
   }),
 };

@@ -92,6 +92,43 @@ async function reported(query) {
 }
 const thrice = (cents) => Array(3).fill(decimal(cents));
 
+const line = (payer, priceCents) => ({
+  thousandths: 1000,
+  priceCents,
+  category: 'labour',
+  payer,
+  decision: 'approve',
+});
+
+test('a customer gets only their own copy, without what the company bears', async () => {
+  const { customer, dispatcher } = company;
+  const order = await company.addOrder('rated');
+  const params = { id: order.id };
+  const cost = { workOrderId: order.id, category: 'labour', payer: 'goodwill' };
+  const { id } = await dispatcher.call(costLineRoutes.create, {
+    body: { ...cost, quantity: '1', unitPrice: '777.77' },
+  });
+  await dispatcher.call(costLineRoutes.approve, { params: { id }, body: {} });
+  await company.step(dispatcher, order.id, { kind: 'settled' });
+  const note = await dispatcher.call(settlementRoutes.addNote, {
+    body: { ...cost, kind: 'debit', amount: '1', reason: 'Toll' },
+  });
+
+  const text = await pdfText(settlementRoutes.statementPdf, { params }, customer);
+  expect(text).toContain('Nothing is charged');
+  expect(text).not.toContain('777.77');
+  expect(await pdfText(settlementRoutes.notePdf, { params: { id: note.id } })).toContain(
+    note.number
+  );
+  const strangers = await settledOrder([line('customer', 100)]);
+  const refused = await Promise.all([
+    customer.send(settlementRoutes.statementPdf, { params, query: { copy: 'internal' } }),
+    customer.send(settlementRoutes.statementPdf, { params: strangers.params }),
+    customer.send(settlementRoutes.notePdf, { params: { id: note.id } }),
+  ]);
+  expect(refused.map(({ status }) => status)).toEqual([403, 404, 404]);
+});
+
 test('order, statement, PDF and export agree to the cent', { timeout: 120_000 }, async () => {
   let reimbursed = 0;
   const agree = fc.asyncProperty(anyLines, async (lines) => {
@@ -179,14 +216,6 @@ test('nothing changes after settlement', { timeout: 120_000 }, async () => {
   await fc.assert(frozen, { seed: 7, numRuns: 3, endOnFailure: true });
 });
 
-const line = (payer, priceCents) => ({
-  thousandths: 1000,
-  priceCents,
-  category: 'labour',
-  payer,
-  decision: 'approve',
-});
-
 test('an export has stable ids, keeps text as text, and counts notes on their own day', async () => {
   const { params, saved, customer, machine } = await settledOrder([line('customer', 10_000)]);
   const settledOn = calendarDateAt(company.server.ctx.now(), 'Asia/Shanghai');
@@ -214,33 +243,4 @@ test('an export has stable ids, keeps text as text, and counts notes on their ow
   expect(xlsx[0]).toMatchObject({ Customer: customer.name, Model: machine.model });
   expect((await reported({ ...query, to: settledOn })).totals).toEqual(thrice(10_000));
   expect((await reported({ ...query, from: nextDay, to: nextDay })).totals).toEqual(thrice(-1250));
-});
-
-test('a customer gets only their own copy, without what the company bears', async () => {
-  const { customer, dispatcher } = company;
-  const order = await company.addOrder('rated');
-  const params = { id: order.id };
-  const cost = { workOrderId: order.id, category: 'labour', payer: 'goodwill' };
-  const { id } = await dispatcher.call(costLineRoutes.create, {
-    body: { ...cost, quantity: '1', unitPrice: '777.77' },
-  });
-  await dispatcher.call(costLineRoutes.approve, { params: { id }, body: {} });
-  await company.step(dispatcher, order.id, { kind: 'settled' });
-  const note = await dispatcher.call(settlementRoutes.addNote, {
-    body: { ...cost, kind: 'debit', amount: '1', reason: 'Toll' },
-  });
-
-  const text = await pdfText(settlementRoutes.statementPdf, { params }, customer);
-  expect(text).toContain('Nothing is charged');
-  expect(text).not.toContain('777.77');
-  expect(await pdfText(settlementRoutes.notePdf, { params: { id: note.id } })).toContain(
-    note.number
-  );
-  const strangers = await settledOrder([line('customer', 100)]);
-  const refused = await Promise.all([
-    customer.send(settlementRoutes.statementPdf, { params, query: { copy: 'internal' } }),
-    customer.send(settlementRoutes.statementPdf, { params: strangers.params }),
-    customer.send(settlementRoutes.notePdf, { params: { id: note.id } }),
-  ]);
-  expect(refused.map(({ status }) => status)).toEqual([403, 404, 404]);
 });

@@ -47,7 +47,7 @@ export interface Source {
   /** Conditions on that table alone. */
   where: SQL | undefined;
   at: SQL;
-  /** What the amount and the group need. These are left joins, which keep every paged row. */
+  /** What the amount and the group need. */
   joins: SQL;
   amount: SQL;
   orderId: SQL;
@@ -61,18 +61,26 @@ const { raw } = sql;
 
 const ORDER_FACTS = `o.number as "orderNumber", c.name as customer, m.model, m.serial_no as "serialNo"`;
 const FROZEN_FACTS = `s.order_number as "orderNumber", s.customer_name as customer, s.model,
-  s.serial_no as "serialNo"`;
+  s.serial_no as "serialNo", s.details ->> 'engineerName' as engineer`;
+// Rows travel as JSON, in which a decimal stays exact only as text.
 const LINE_FACTS = `l.id, l.category, l.rate, l.label, l.return_of_id as "returnOfId",
-  l.receipt_key as "receiptKey", l.note, l.quantity, l.unit_price as "unitPrice"`;
+  l.receipt_key as "receiptKey", l.note, l.quantity::text, l.unit_price::text as "unitPrice"`;
 const NOTE_FACTS = `n.id, n.category, n.kind as "noteKind", n.number as document, n.reason as note,
-  sign(n.amount)::int::text as quantity, abs(n.amount) as "unitPrice"`;
+  sign(n.amount)::int::text as quantity, abs(n.amount)::text as "unitPrice"`;
+
+/** A join by index. Left to choose, the planner scans the whole table again for every page. */
+const lookUp = (table: string, alias: string, condition: string): string =>
+  `left join lateral (select * from ${table} where ${condition} offset 0) ${alias} on true`;
+
+const withMachine = lookUp('equipment', 'm', 'id = o.equipment_id');
+const withCustomer = lookUp('customers', 'c', 'id = o.customer_id');
+const withOrderOf = (alias: string): string =>
+  `${lookUp('work_orders', 'o', `id = ${alias}.work_order_id`)} ${withMachine}`;
+const withStatementOf = (alias: string): string =>
+  lookUp('statements', 's', `work_order_id = ${alias}.work_order_id`);
 
 const ENGINEER = 'coalesce(l.engineer_id, l.created_by)';
-const withOrder = (alias: string): string =>
-  `left join work_orders o on o.id = ${alias}.work_order_id`;
-const WITH_MACHINE = 'left join equipment m on m.id = o.equipment_id';
-const WITH_CUSTOMER = 'left join customers c on c.id = o.customer_id';
-/** No model is blank, so this cannot be mistaken for one. */
+/** Stands for the model of an order without a machine. */
 export const NO_MACHINE = '(none)';
 const MODEL = raw(`coalesce(m.model, '${NO_MACHINE}')`);
 
@@ -81,14 +89,18 @@ const statementLines: Source = {
   alias: raw('s'),
   where: undefined,
   at: raw('s.issued_at'),
-  joins: raw(`left join cost_lines l
-    on l.work_order_id = s.work_order_id and l.status = 'approved' and l.payer = 'customer'`),
+  joins: raw(
+    lookUp(
+      'cost_lines',
+      'l',
+      `work_order_id = s.work_order_id and status = 'approved' and payer = 'customer'`
+    )
+  ),
   amount: raw('l.amount'),
   orderId: raw('s.work_order_id'),
   group: raw('s.customer_id'),
   detailJoins: raw(''),
-  details: raw(`${LINE_FACTS}, ${FROZEN_FACTS}, s.number as document,
-    s.details ->> 'engineerName' as engineer`),
+  details: raw(`${LINE_FACTS}, ${FROZEN_FACTS}, s.number as document`),
 };
 
 const notes = (payer: string, group: SQL): Source => ({
@@ -96,12 +108,12 @@ const notes = (payer: string, group: SQL): Source => ({
   alias: raw('n'),
   where: sql`n.payer = ${payer}`,
   at: raw('n.issued_at'),
-  joins: raw(`${withOrder('n')} ${WITH_MACHINE}`),
+  joins: raw(withOrderOf('n')),
   amount: raw('n.amount'),
   orderId: raw('n.work_order_id'),
   group,
-  detailJoins: raw('left join statements s on s.work_order_id = n.work_order_id'),
-  details: raw(`${NOTE_FACTS}, ${FROZEN_FACTS}, s.details ->> 'engineerName' as engineer`),
+  detailJoins: raw(withStatementOf('n')),
+  details: raw(`${NOTE_FACTS}, ${FROZEN_FACTS}`),
 });
 
 const approvedLines = (condition: string, group: SQL): Source => ({
@@ -109,12 +121,12 @@ const approvedLines = (condition: string, group: SQL): Source => ({
   alias: raw('l'),
   where: raw(`l.status = 'approved' and ${condition}`),
   at: raw('l.decided_at'),
-  joins: raw(`${withOrder('l')} ${WITH_MACHINE}`),
+  joins: raw(withOrderOf('l')),
   amount: raw('l.amount'),
   orderId: raw('l.work_order_id'),
   group,
-  detailJoins: raw(`${WITH_CUSTOMER} left join statements s on s.work_order_id = l.work_order_id
-    left join users u on u.id = coalesce(l.engineer_id, o.assignee_id, l.created_by)`),
+  detailJoins: raw(`${withCustomer} ${withStatementOf('l')}
+    ${lookUp('users', 'u', 'id = coalesce(l.engineer_id, o.assignee_id)')}`),
   details: raw(`${LINE_FACTS}, ${ORDER_FACTS}, s.number as document, u.name as engineer`),
 });
 
@@ -137,9 +149,11 @@ function unsettledOrders({ timeZone }: Actor, now: Date): Source {
     amount: raw('costs.total'),
     orderId: raw('o.id'),
     group: sql`case ${sql.join(bands, raw(' '))} else ${ageBands[0]} end`,
-    detailJoins: raw(`${WITH_MACHINE} ${WITH_CUSTOMER} left join users u on u.id = o.assignee_id`),
+    detailJoins: raw(
+      `${withMachine} ${withCustomer} ${lookUp('users', 'u', 'id = o.assignee_id')}`
+    ),
     details: sql`o.id, ${raw(ORDER_FACTS)}, u.name as engineer, ${age} as "ageDays",
-      costs.pending as "pendingLines", costs.due as "customerPays"`,
+      costs.pending as "pendingLines", costs.due::text as "customerPays"`,
   };
 }
 

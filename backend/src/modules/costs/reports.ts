@@ -8,6 +8,7 @@ import { costLineTitle, type MessageKey, type Translate } from '@after-sales/loc
 import { sql, type SQL } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Actor, Context } from '../../core/context';
+import { found } from '../../core/errors';
 import { sendSpreadsheet, type SheetColumn } from '../../core/spreadsheets';
 import {
   NO_MACHINE,
@@ -68,33 +69,51 @@ export async function summariseReport(
   return { groups, total: rows[0]?.total ?? '0.00', groupCount: rows[0]?.groupCount ?? 0 };
 }
 
+type Position = [at: string, id: string];
+type PageOf<Row> = { rows: Row[] | null; end: Position | null };
+
+/** The page's end is found apart from its rows, which may all be filtered out. */
+async function readPage<Row>(
+  ctx: Context,
+  actor: Actor,
+  source: Source,
+  group: string | undefined,
+  after: Position | null
+): Promise<PageOf<Row>> {
+  const { table, alias, at } = source;
+  const position = sql`${at}, ${alias}.id`;
+  // One JSON value costs the embedded database far less to send than as many separate rows.
+  return found(
+    await ctx.db.execute<PageOf<Row>>(sql`
+      with page as materialized (
+        select * from ${table} ${alias}
+        where ${source.where} ${after ? sql`and (${position}) > (${after[0]}, ${after[1]})` : sql``}
+        order by ${position} limit ${PAGE_ROWS})
+      select
+        (select json_build_array(${position}) from page ${alias}
+          order by ${at} desc, ${alias}.id desc limit 1) as "end",
+        (select json_agg(exported) from (
+          select ${source.details}, ${source.amount}::text as amount,
+            (${at} at time zone ${actor.timeZone})::date as date
+          from page ${alias} ${source.joins} ${source.detailJoins}
+          where ${isInGroup(source, group)} order by ${position}, 1) exported) as rows`)
+  );
+}
+
 async function* rowsOf<Row>(
   ctx: Context,
   actor: Actor,
   query: CostReportQuery
 ): AsyncGenerator<Row> {
   for (const source of sourcesOf(actor, ctx.now(), query)) {
-    const { table, alias, at } = source;
-    const position = sql`${at}, ${alias}.id`;
-    let after = sql`true`;
-    for (;;) {
-      // The page's end is found first, since its rows may all be filtered out.
-      const page = sql`from ${table} ${alias} where ${source.where} and ${after}
-        order by ${position} limit ${PAGE_ROWS}`;
-      const [end] = await ctx.db.execute<{ at: string; id: string }>(
-        sql`select at, id from (select ${at} as at, ${alias}.id ${page}) page
-          order by at desc, id desc limit 1`
-      );
-      if (!end) break;
-      const rows: unknown[] = await ctx.db.execute(sql`
-        select ${source.details}, ${source.amount} as amount,
-          (${at} at time zone ${actor.timeZone})::date as date
-        from ${table} ${alias} ${source.joins} ${source.detailJoins}
-        where ${source.where} and ${after} and (${position}) <= (${end.at}, ${end.id})
-          and ${isInGroup(source, query.group)}
-        order by ${position}, 1`);
-      yield* rows as Row[];
-      after = sql`(${position}) > (${end.at}, ${end.id})`;
+    let page = await readPage<Row>(ctx, actor, source, query.group, null);
+    while (page.end) {
+      // The database reads the next page while this one is written.
+      const next = readPage<Row>(ctx, actor, source, query.group, page.end);
+      // If the download is dropped first, nobody awaits it.
+      next.catch(() => {});
+      yield* page.rows ?? [];
+      page = await next;
     }
   }
 }

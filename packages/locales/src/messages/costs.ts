@@ -91,5 +91,4 @@ export const costMessages = {
     'This is more than that payer was charged in this category.',
     '冲减金额超过该承担方在此类别下的费用。',
   ],
-  'validation.costRange': ['The end is before the start.', '结束日期早于开始日期。'],
 } as const satisfies Catalogue;

@@ -8,6 +8,7 @@ import { noticeMessages } from './notices';
 import { orderListMessages } from './order-lists';
 import { orderMessages } from './orders';
 import { partMessages } from './parts';
+import { settlementMessages } from './settlement';
 import { syncMessages } from './sync';
 import { publicPageMessages } from './public-pages';
 import { taskScreenMessages } from './task-screens';
@@ -31,6 +32,7 @@ export const catalogues = [
   orderListMessages,
   orderMessages,
   partMessages,
+  settlementMessages,
   syncMessages,
   publicPageMessages,
   taskScreenMessages,

@@ -64,7 +64,8 @@ export function Scroller({
   );
 }
 
-function Footer({ children }: { children: ReactNode }): ReactElement {
+/** A screen's `footer`, for content that owns the state behind it. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
   const { column } = usePageLayout();
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = Math.max(use(TabBarClearance), bottom) + space.md;

@@ -23,12 +23,14 @@ function presetsOn(today: string): Record<(typeof PRESETS)[number], Period> {
 }
 
 /** The period in the address, by default this month. */
-export function usePeriod(): [Period, (period: Period) => void] {
+export function usePeriod(
+  usual: (typeof PRESETS)[number] = 'thisMonth'
+): [Period, (period: Period) => void] {
   const [{ from, to, allTime }, setFilters] = useUrlFilters(['from', 'to', 'allTime']);
-  const { thisMonth } = presetsOn(useToday());
+  const presets = presetsOn(useToday());
   const given = (from ?? to ?? allTime) ? periodQuery.safeParse({ from, to }).data : undefined;
   return [
-    given ?? thisMonth,
+    given ?? presets[usual],
     ({ from, to }) => setFilters({ from, to, allTime: (from ?? to) ? '' : '1' }),
   ];
 }

@@ -5,7 +5,9 @@ import {
   orderRoutes,
   partRequestRoutes,
   partRoutes,
+  rateCardRoutes,
   routeUrl,
+  settlementRoutes,
   taskReportRoutes,
   type AnyRouteInput,
   type Order,
@@ -43,11 +45,12 @@ export function readsForOrder(order: Order): (string | null)[] {
     equipmentId && read(orderRoutes.list, openOrdersOf(equipmentId)),
     read(taskReportRoutes.kit, { params: { id: order.id } }),
     read(partRequestRoutes.list, partRequestsOf(order.id)),
+    read(settlementRoutes.costs, { params: { id: order.id } }),
   ];
 }
 
 /** Single replies that belong to no order. */
-export const generalReads: string[] = [];
+export const generalReads: string[] = [read(rateCardRoutes.get)];
 
 /** Lists that are kept whole. */
 export const catalogues: ListRoute[] = [faultEntryRoutes.list, partRoutes.list];

@@ -1,6 +1,7 @@
 import type { Action } from '@after-sales/contract';
 import type { MessageKey } from '@after-sales/locales';
 import type { ComponentType } from 'react';
+import { CostsTab } from '@/components/costs/CostsTab';
 import { OrderPartsTab } from '@/components/parts/OrderPartsTab';
 import { ReportTab } from '@/components/reports/ReportTab';
 import type { LocalOrder } from '@/lib/offline/order-preview';
@@ -27,4 +28,5 @@ export const orderTabs: OrderTab[] = [
     shows: ({ status }) => status !== 'cancelled',
   },
   { value: 'parts', label: 'parts.title', Content: OrderPartsTab, access: 'part.read' },
+  { value: 'costs', label: 'costs.tab', Content: CostsTab, access: 'cost.read' },
 ];

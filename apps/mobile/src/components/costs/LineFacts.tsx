@@ -1,0 +1,92 @@
+import type { CostStatus, Payer } from '@after-sales/contract';
+import { costLineQuantity, costLineTitle } from '@after-sales/locales';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Photo } from '@/components/media';
+import { joined } from '@/components/orders/order.utils';
+import { Badge, Row, Stack, Text } from '@/components/ui';
+import { sizes, space, type Tone } from '@/constants/theme';
+import { useFormats } from '@/hooks/useFormats';
+import { useT } from '@/hooks/useT';
+import type { ShownLine } from './useOrderLines';
+
+const statusTones: Record<CostStatus, Tone> = {
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'error',
+};
+const payerTones: Record<Payer, Tone> = {
+  customer: 'slate',
+  warranty: 'info',
+  contract: 'violet',
+  goodwill: 'orange',
+};
+
+interface LineProps {
+  line: ShownLine;
+}
+
+export function PayerBadge({ payer }: { payer: Payer }): ReactElement {
+  const t = useT();
+  return <Badge label={t(`payer.${payer}`)} tone={payerTones[payer]} />;
+}
+
+export function StatusOfLine({ line }: LineProps): ReactElement {
+  const t = useT();
+  if (line.waiting) return <Badge icon="time-outline" label={t('costs.waiting')} />;
+  return <Badge dot label={t(`costStatus.${line.status}`)} tone={statusTones[line.status]} />;
+}
+
+/** What a line is and how its amount comes about, with its receipt. */
+export function LineFacts({ line, amount = true }: LineProps & { amount?: boolean }): ReactElement {
+  const t = useT();
+  const formats = useFormats();
+  const rejected = line.status === 'rejected';
+  const remarks = joined(
+    line.note,
+    line.payerReason &&
+      t('costs.payerBecause', { payer: t(`payer.${line.payer}`), reason: line.payerReason })
+  );
+  return (
+    <Stack grow gap="none">
+      <Row align="flex-start">
+        <Text grow variant="label">
+          {costLineTitle(line, t)}
+        </Text>
+        {amount && (
+          <Text
+            variant="mono"
+            color={rejected ? 'muted' : 'text'}
+            style={[styles.amount, rejected && styles.struck]}
+          >
+            {formats.money(line.amount)}
+          </Text>
+        )}
+      </Row>
+      <Text variant="small" color="secondary">
+        {joined(
+          `${costLineQuantity(line, t)} × ${formats.money(line.unitPrice)}`,
+          line.partRequestId ? t('costs.fromStore') : line.createdByName,
+          line.paidByEngineer && t('cost.paidByEngineer')
+        )}
+      </Text>
+      {remarks !== '' && <Text variant="small">{remarks}</Text>}
+      {rejected && (
+        <Text variant="small" color="error">
+          {joined(line.rejectionReason, line.decidedByName)}
+        </Text>
+      )}
+      {line.receiptKey && (
+        <Row style={styles.receipt}>
+          <Photo fileKey={line.receiptKey} size={sizes.button} label={t('cost.receipt')} />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 0 },
+  struck: { textDecorationLine: 'line-through' },
+  receipt: { marginTop: space.xs },
+});
