@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/common/QueryState';
 import { OrderCard } from '@/components/orders/OrderCard';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import {
   Button,
   Columns,
@@ -103,6 +104,7 @@ export function EngineerHome(): ReactElement {
   const query = useMyOrders();
   return (
     <HomeScreen onRefresh={query.refetch}>
+      <SyncIndicator />
       <QueryState query={query}>
         {(orders) => (
           <Columns minWidth={380} gap="xl">

@@ -2,7 +2,6 @@ import type { MessageKey } from '@after-sales/locales';
 import { useEffect, useRef, useState } from 'react';
 import { compressPhoto } from '@/lib/files/compress-photo';
 import { keepBytes } from '@/lib/files/local-files';
-import { trackPhotos } from '@/lib/files/photos-in-progress';
 import { pickPhotos, type PhotoSource } from '@/lib/files/pick-photos';
 import type { PickedFile } from '@/lib/picked-file.types';
 
@@ -33,7 +32,7 @@ export function usePhotoPicker(
     if (picked === null) setProblem('photo.cameraDenied');
     if (!picked) return;
     if (picked.length > room) setProblem('photo.tooMany');
-    await trackPhotos(prepare(picked.slice(0, room)));
+    await prepare(picked.slice(0, room));
   }
 
   async function prepare(files: PickedFile[]): Promise<void> {

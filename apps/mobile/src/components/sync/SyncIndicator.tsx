@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: sizes.target,
-    paddingHorizontal: space.sm,
+    alignSelf: 'flex-start',
+    marginVertical: -space.md,
   },
 });
