@@ -1,15 +1,18 @@
 // Bundles the command line, the worker threads and the public pages' scripts into dist/.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 
 const root = import.meta.dirname;
-const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+// The server's libraries are those of the root package, which is the one that users install.
+const { dependencies } = JSON.parse(readFileSync(join(root, '../package.json'), 'utf8'));
 const sources = readdirSync(join(root, 'src'), { recursive: true });
 const entriesEndingIn = (suffix) =>
   sources
     .filter((file) => file.endsWith(suffix))
     .map((file) => ({ in: join(root, 'src', file), out: basename(file, '.ts') }));
+
+rmSync(join(root, 'dist'), { recursive: true, force: true });
 
 await build({
   entryPoints: [{ in: join(root, 'src/cli.ts'), out: 'cli' }, ...entriesEndingIn('.worker.ts')],
@@ -19,7 +22,7 @@ await build({
   format: 'esm',
   splitting: true,
   target: 'node20',
-  external: Object.keys(dependencies).filter((name) => !name.startsWith('@after-sales/')),
+  external: Object.keys(dependencies),
 });
 
 await build({

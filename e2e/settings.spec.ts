@@ -113,6 +113,9 @@ test('a fault and a document are added, found and deleted', async ({ company, op
   await page.goBack();
   await page.getByRole('button', { name: 'Edit Cabinet layout' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: 'Delete this for everyone?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await expect(page.getByText('No documents yet')).toBeVisible();
 });

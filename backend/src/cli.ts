@@ -12,6 +12,8 @@ const commands: Record<string, Command> = {
     if (settings.WORKERS > 1 && cluster.isPrimary) return supervise(settings.WORKERS);
     return (await import('./commands/serve')).serve(settings);
   },
+  demo: async (settings) => (await import('./commands/demo')).demo(settings),
+  seed: async (...input) => (await import('./commands/seed')).seed(...input),
   backup: async (...input) => (await import('./commands/backup')).backup(...input),
   restore: async (...input) => (await import('./commands/backup')).restore(...input),
 };
