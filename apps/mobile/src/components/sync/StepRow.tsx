@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { PhotoRow } from '@/components/media';
 import { IconButton, Row, Stack, Text } from '@/components/ui';
 import type { Step } from '@/db/stored.schema';
@@ -16,7 +16,11 @@ interface StepRowProps {
 }
 
 /** A queued step with everything that its author put into it. */
-export function StepRow({ step, detail, children }: StepRowProps): ReactElement {
+export const StepRow = memo(function StepRow({
+  step,
+  detail,
+  children,
+}: StepRowProps): ReactElement {
   const t = useT();
   const formats = useFormats();
   const { discard } = useQueueActions();
@@ -46,4 +50,4 @@ export function StepRow({ step, detail, children }: StepRowProps): ReactElement 
       <PhotoRow fileKeys={step.fileKeys} size={56} />
     </Stack>
   );
-}
+});
