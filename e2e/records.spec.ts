@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { completeOrder, pdfText } from '@after-sales/backend/testing';
+import { builtInChecklist, rowsOf } from '@after-sales/rules';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { desk, expect, test } from './fixtures';
@@ -50,13 +51,17 @@ test('a manager finds a record, corrects it and exports both copies', async ({ c
 
 test("a machine's screen plots its accuracy and opens its records", async ({ company, open }) => {
   const machine = await company.addMachine();
+  const testing = builtInChecklist('testing');
+  const passing = Object.fromEntries(rowsOf(testing).map(({ key }) => [key, { found: '0.001' }]));
   let number = '';
   for (const found of ['0.006', '0,012']) {
     const order = await company.addOrder('in_progress', {
       type: 'testing',
       equipmentId: machine.id,
     });
-    await completeOrder(company, order, { report: { rows: { spindleRunOut: { found } } } });
+    await completeOrder(company, order, {
+      report: { rows: { ...passing, spindleRunOut: { found } } },
+    });
     number = order.number;
   }
 
@@ -65,6 +70,9 @@ test("a machine's screen plots its accuracy and opens its records", async ({ com
     page.getByRole('img', { name: /Spindle run-out.*0\.006 mm.*0\.012 mm/ })
   ).toBeVisible();
   await expect(page.getByText('0.012 mm · Out of limit')).toBeVisible();
+  await expect(page.getByText('Circularity')).toBeHidden();
+  await page.getByRole('button', { name: 'Show all 14 measurements' }).click();
+  await expect(page.getByText('Circularity')).toBeVisible();
   await page.getByRole('link', { name: number }).click();
   await page.getByRole('button', { name: 'Export PDF' }).click();
   await expect(page.getByRole('button', { name: 'Download PDF' })).toBeVisible();

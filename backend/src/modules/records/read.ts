@@ -7,7 +7,7 @@ import type {
   ServiceRecord,
 } from '@after-sales/contract';
 import { can, plusDays, startOfCalendarDate } from '@after-sales/rules';
-import { and, eq, gte, inArray, like, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, like, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { filterBy, hasWords } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
@@ -46,39 +46,75 @@ export function visibleRecords({ role, id, orgId, customerId }: OrderActor): SQL
   );
 }
 
-function matching(typed: string): SQL {
-  const number = orderNumberIn(typed);
-  return number ? like(records.number, `${number}%`) : hasWords(records.search, typed);
+/** How many records a search reads in date order before it turns to the word index. */
+const SEARCH_WINDOW = 2000;
+
+type ListQuery = RouteQuery<typeof recordRoutes.list>;
+
+const FEW_ORDERS = 200;
+
+/** A new engineer sees so few records that only naming their machines lets an index find them. */
+async function shortcutFor(ctx: Context, { role, id }: Actor): Promise<SQL | undefined> {
+  if (role !== 'engineer') return undefined;
+  const orders = await ctx.db
+    .select({ equipmentId: workOrders.equipmentId })
+    .from(workOrders)
+    .where(eq(workOrders.assigneeId, id))
+    .limit(FEW_ORDERS + 1);
+  if (orders.length > FEW_ORDERS) return undefined;
+  const machineIds = orders.flatMap(({ equipmentId }) => equipmentId ?? []);
+  return or(eq(records.engineerId, id), inArray(records.equipmentId, machineIds));
+}
+
+function filtersOf(actor: Actor, query: ListQuery): SQL | undefined {
+  const { from, to } = query;
+  const startOf = (date: string): string => startOfCalendarDate(date, actor.timeZone);
+  return and(
+    visibleRecords(actor),
+    filterBy(records.type, query.type),
+    filterBy(records.customerId, query.customerId),
+    filterBy(records.equipmentId, query.equipmentId),
+    filterBy(records.engineerId, query.assigneeId),
+    filterBy(records.id, query.workOrderId),
+    from ? gte(records.completedAt, startOf(from)) : undefined,
+    to ? lt(records.completedAt, startOf(plusDays(to, 1))) : undefined
+  );
 }
 
 export async function listRecords(
   ctx: Context,
   actor: Actor,
-  query: RouteQuery<typeof recordRoutes.list>
+  query: ListQuery
 ): Promise<Page<RecordSummary>> {
-  const { from, to, q } = query;
-  const startOf = (date: string): string => startOfCalendarDate(date, actor.timeZone);
-  const page = keyset(query, records.id, { completedAt: records.completedAt });
-  const rows = await ctx.db
-    .select({ ...summaryColumns, ...page.key })
+  const filters = and(filtersOf(actor, query), await shortcutFor(ctx, actor));
+  const pageBy = async (completedAt: SQLWrapper, matching?: SQL) => {
+    const page = keyset(query, records.id, { completedAt });
+    const rows = await ctx.db
+      .select({ ...summaryColumns, ...page.key })
+      .from(records)
+      .where(and(filters, matching, page.after))
+      .orderBy(...page.order)
+      .limit(page.limit);
+    return page.of(rows);
+  };
+  if (!query.q) return pageBy(records.completedAt);
+
+  // The planner cannot tell how rare the start of a word is, and would read the whole archive in
+  // date order for one that is. So a common word is found in the next records, and any other
+  // through its index, by sorting on an expression that no index has.
+  const number = orderNumberIn(query.q);
+  const matching = number ? like(records.number, `${number}%`) : hasWords(records.search, query.q);
+  const next = keyset(query, records.id, { completedAt: records.completedAt });
+  const window = ctx.db
+    .select({ id: records.id, matches: sql`${matching}`.as('matches') })
     .from(records)
-    .where(
-      and(
-        visibleRecords(actor),
-        filterBy(records.type, query.type),
-        filterBy(records.customerId, query.customerId),
-        filterBy(records.equipmentId, query.equipmentId),
-        filterBy(records.engineerId, query.assigneeId),
-        filterBy(records.id, query.workOrderId),
-        from ? gte(records.completedAt, startOf(from)) : undefined,
-        to ? lt(records.completedAt, startOf(plusDays(to, 1))) : undefined,
-        q ? matching(q) : undefined,
-        page.after
-      )
-    )
-    .orderBy(...page.order)
-    .limit(page.limit);
-  return page.of(rows);
+    .where(and(filters, next.after))
+    .orderBy(...next.order)
+    .limit(SEARCH_WINDOW);
+  const nearby = sql`array(select id from ${window} upcoming where matches limit ${next.limit})`;
+  const unindexedDate = sql`${records.completedAt} + interval '0'`;
+  const page = await pageBy(unindexedDate, sql`${records.id} = any(${nearby})`);
+  return page.nextCursor ? page : pageBy(unindexedDate, matching);
 }
 
 /** The copy that was asked for, unless the reader may only have the customer's. */

@@ -308,9 +308,12 @@ describe('finding records', () => {
     for (const q of ['轴承', repair.number]) expect(await find({ q })).toEqual([repair.id]);
     expect(await find({ q: 'ballbar 沈阳' })).toEqual([testing.id]);
     expect(await find({ q: `%' & !` })).toEqual([]);
-    const query = { equipmentId: machine.id, limit: 1 };
-    const { nextCursor } = await company.dispatcher.call(recordRoutes.list, { query });
-    expect(await find({ ...query, cursor: nextCursor })).toEqual([repair.id]);
+    for (const filter of [{ equipmentId: machine.id }, { q: '精密' }]) {
+      const query = { ...filter, limit: 1 };
+      const { items, nextCursor } = await company.dispatcher.call(recordRoutes.list, { query });
+      expect([items[0]?.id, ...(await find({ ...query, cursor: nextCursor }))]).toEqual(both);
+      expect(await find({ ...query, sort: 'completedAt' })).toEqual([repair.id]);
+    }
 
     const text = await pdfText(await pdfOf(repair, company.dispatcher, { lang: 'zh' }));
     for (const expected of ['维修记录', plant.name, resolution]) {

@@ -134,5 +134,6 @@ export const recordMessages = {
   'history.version': ['Version', '版本'],
   'history.limit': ['Limit {{limits}}', '允许范围 {{limits}}'],
   'history.outOfLimit': ['Out of limit', '超差'],
+  'history.allMeasurements': ['Show all {{total}} measurements', '显示全部 {{total}} 个检测项目'],
   'history.showMore': ['Show older records', '显示更早的记录'],
 } as const satisfies Catalogue;

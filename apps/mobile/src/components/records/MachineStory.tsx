@@ -22,7 +22,7 @@ import { useOfflineQuery } from '@/hooks/useOfflineQuery';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
 import { openServerFile } from '@/lib/files';
-import { AccuracyPlot } from './AccuracyPlot';
+import { AccuracyPlots } from './AccuracyPlots';
 import { RecordCard } from './RecordCard';
 
 const RECORDS_PER_PAGE = 12;
@@ -93,16 +93,7 @@ function Findings({
           </Card>
         </>
       )}
-      {accuracy.length > 0 && (
-        <>
-          <SectionHeading title={t('history.accuracy')} />
-          <Columns minWidth={280}>
-            {accuracy.map((series) => (
-              <AccuracyPlot key={`${series.key} ${series.unit}`} series={series} />
-            ))}
-          </Columns>
-        </>
-      )}
+      {accuracy.length > 0 && <AccuracyPlots accuracy={accuracy} />}
     </>
   );
 }

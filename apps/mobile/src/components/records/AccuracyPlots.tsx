@@ -3,7 +3,7 @@ import { labelIn, limitsText, withUnit } from '@after-sales/rules';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Rect } from 'react-native-svg';
-import { Badge, Card, Row, Stack, Text } from '@/components/ui';
+import { Badge, Button, Card, Columns, Row, SectionHeading, Stack, Text } from '@/components/ui';
 import { colors, tint } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
@@ -12,6 +12,7 @@ import { scaleOf, valuesOf, type AccuracySeries } from './accuracy-plot.utils';
 
 const HEIGHT = 96;
 const INSET = 8;
+const PLOTS_AT_FIRST = 3;
 
 function Plot({ series, width }: { series: AccuracySeries; width: number }): ReactElement {
   const { points, min, max } = series;
@@ -70,7 +71,7 @@ function Plot({ series, width }: { series: AccuracySeries; width: number }): Rea
 }
 
 /** One measurement over time. The band is its latest tolerance; a failed test is a red square. */
-export function AccuracyPlot({ series }: { series: AccuracySeries }): ReactElement | null {
+function AccuracyPlot({ series }: { series: AccuracySeries }): ReactElement | null {
   const t = useT();
   const formats = useFormats();
   const label = labelIn(
@@ -114,6 +115,33 @@ export function AccuracyPlot({ series }: { series: AccuracySeries }): ReactEleme
         ))}
       </Row>
     </Card>
+  );
+}
+
+/** Those out of limit come first, and are never folded away. */
+export function AccuracyPlots({ accuracy }: { accuracy: AccuracySeries[] }): ReactElement {
+  const t = useT();
+  const [showsAll, setShowsAll] = useState(false);
+  const failing = accuracy.filter(({ points }) => !points.at(-1)?.passed);
+  const ordered = [...new Set([...failing, ...accuracy])];
+  const shown = showsAll ? ordered : ordered.slice(0, Math.max(PLOTS_AT_FIRST, failing.length));
+  return (
+    <>
+      <SectionHeading title={t('history.accuracy')} />
+      <Columns minWidth={280}>
+        {shown.map((series) => (
+          <AccuracyPlot key={`${series.key} ${series.unit}`} series={series} />
+        ))}
+      </Columns>
+      {shown.length < accuracy.length && (
+        <Button
+          compact
+          variant="ghost"
+          label={t('history.allMeasurements', { total: accuracy.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </>
   );
 }
 
