@@ -4,6 +4,16 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export const desk = { viewport: { width: 1280, height: 800 } };
 
+export function signedInAs(url: string, session: object | undefined): BrowserContextOptions {
+  const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+  return {
+    baseURL: url,
+    // Only the offline tests need it, and it downloads the whole app.
+    serviceWorkers: 'block',
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+  };
+}
+
 interface Fixtures {
   /** A real server of this test's own, with a signed-in user of each role. */
   company: Company;
@@ -27,16 +37,7 @@ export const test = base.extend<Fixtures>({
     const pages: Page[] = [];
     const faults: string[] = [];
     await use(async (member, path, options = phone) => {
-      const localStorage = member
-        ? [{ name: 'session', value: JSON.stringify(member.session) }]
-        : [];
-      const context = await browser.newContext({
-        baseURL: url,
-        // Only the offline tests need it, and it downloads the whole app.
-        serviceWorkers: 'block',
-        storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
-        ...options,
-      });
+      const context = await browser.newContext({ ...signedInAs(url, member?.session), ...options });
       context.on('weberror', (thrown) => faults.push(`uncaught: ${thrown.error().stack}`));
       context.on('request', (request) => {
         const address = request.url();
