@@ -42,7 +42,7 @@ export function AlertCard({ alert, dismissal }: AlertCardProps): ReactElement {
 
   return (
     <Card padding="md" edge={groupTones[group]} role="group" aria-label={name}>
-      <Columns minWidth={280} gap="sm">
+      <Columns minWidth={dismissal ? 280 : 200} gap="sm">
         <Touchable href={`/equipment/${equipmentId}`} style={{ gap: space.xs }}>
           <Text variant="plate">{serialNo}</Text>
           <Text variant="small" color="secondary" numberOfLines={2}>

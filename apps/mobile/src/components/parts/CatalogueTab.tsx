@@ -52,7 +52,7 @@ export function CatalogueTab(): ReactElement {
       card={(part) => <PartCard part={part} />}
       columns={[
         { title: t('parts.code'), sort: 'code', mono: true, cell: ({ code }) => code },
-        { title: t('field.name'), sort: 'name', flex: 2, cell: ({ name }) => name },
+        { title: t('field.name'), sort: 'name', flex: 3, cell: ({ name }) => name },
         { title: t('parts.category'), minor: true, cell: ({ categoryName }) => categoryName },
         {
           title: t('parts.unitPrice'),

@@ -110,7 +110,7 @@ export function RequestActions({ request }: { request: PartRequest }): ReactElem
         {status === 'requested' && (
           <Button
             compact
-            variant={issues ? 'ghost' : 'outline'}
+            variant="outline"
             label={t('parts.approve')}
             loading={approve.isPending}
             onPress={() => approve.mutate({ params: { id } })}

@@ -28,7 +28,6 @@ export function RequestCard({ request, inOrder }: RequestCardProps): ReactElemen
   const orderId = inOrder ? null : request.workOrderId;
   const waiting = status === 'requested' || status === 'approved';
   const rejection = request.decidedBy ? request.rejectionReason : t('parts.orderClosed');
-  const origin = [orderId && request.orderNumber, request.requesterName, formats.day(request.at)];
 
   return (
     <Card padding="md" edge={tones[status]} role="group" aria-label={request.partName}>
@@ -40,7 +39,10 @@ export function RequestCard({ request, inOrder }: RequestCardProps): ReactElemen
           >
             <Text variant="strong">{request.partName}</Text>
             <Text variant="small" color="secondary">
-              {[request.partCode, ...origin].filter(Boolean).join(' · ')}
+              {orderId ? `${request.partCode} · ${request.orderNumber}` : request.partCode}
+            </Text>
+            <Text variant="caption" color="muted">
+              {request.requesterName} · {formats.dateTime(request.at)}
             </Text>
           </Touchable>
           <Row wrap>
