@@ -92,6 +92,15 @@ test('from part request to settled statement', async ({ company, open }) => {
   await expect(statement).toContainText('CN¥340.53');
   expect((await new AxeBuilder({ page: manager }).analyze()).violations).toEqual([]);
 
+  const customer = await open(company.customer, `/app/records/${order.id}`);
+  for (const number of [/^Open ST-/, /^Open CN-/]) {
+    const [reply] = await Promise.all([
+      customer.waitForResponse(/\/pdf/),
+      customer.getByRole('button', { name: number }).click(),
+    ]);
+    expect(reply.status()).toBe(200);
+  }
+
   await manager.goto('/app/settlement/reports');
   await expect(manager.getByText('CN¥340.53').first()).toBeVisible();
   expect(await downloadFrom(manager, button(manager, 'Export CSV'))).toMatch(
@@ -133,10 +142,10 @@ test('an engineer adds costs with no network and types no price', async ({ compa
   await expect(sheet(page).getByText('Add a photo of the receipt.')).toBeHidden();
   await page.getByRole('switch', { name: 'Paid by the engineer' }).click();
   await button(page, 'Save').click();
-  await expect(group(page, 'Receipt')).toContainText('Waiting to send');
+  await expect(group(page, 'Travel expense')).toContainText('Waiting to send');
 
   await page.context().setOffline(false);
-  await expect(group(page, 'Receipt')).toContainText('Pending');
+  await expect(group(page, 'Travel expense')).toContainText('Pending');
   const { lines } = await company.dispatcher.call(settlementRoutes.costs, {
     params: { id: order.id },
   });

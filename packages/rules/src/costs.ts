@@ -65,13 +65,22 @@ export function balanceOf(
 
 const QUARTER_HOUR_MS = 15 * 60_000;
 
-/** The finished visits that no line accounts for yet, in hours rounded up to 15 minutes. */
+/**
+ * The finished visits that no line accounts for yet, in hours rounded up to 15 minutes. Labour
+ * added by hand counts for the latest visit before it, so that no visit is charged twice.
+ */
 export function suggestedLabour(
   visits: readonly Visit[],
-  lines: readonly { visitId?: string | null }[]
+  lines: readonly Pick<CostLine, 'category' | 'visitId' | 'createdAt'>[]
 ): { visit: Visit; hours: string }[] {
+  const charged = lines
+    .filter(({ category }) => category === 'labour')
+    .map(
+      ({ visitId, createdAt }) =>
+        visitId ?? visits.filter(({ start }) => start <= createdAt).at(-1)?.id
+    );
   return visits.flatMap((visit) => {
-    if (!visit.end || lines.some(({ visitId }) => visitId === visit.id)) return [];
+    if (!visit.end || charged.includes(visit.id)) return [];
     const quarters = Math.ceil(visitMilliseconds(visit, new Date(visit.end)) / QUARTER_HOUR_MS);
     return [{ visit, hours: plainQuantity(Math.max(1, quarters) / 4) }];
   });

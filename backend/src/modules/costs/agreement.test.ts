@@ -244,3 +244,16 @@ test('an export has stable ids, keeps text as text, and counts notes on their ow
   expect((await reported({ ...query, to: settledOn })).totals).toEqual(thrice(10_000));
   expect((await reported({ ...query, from: nextDay, to: nextDay })).totals).toEqual(thrice(-1250));
 });
+
+test('an export of several pages holds each line once, also those approved in one instant', async () => {
+  const machine = await company.addMachine({ model: 'Paged' });
+  const order = await company.addOrder('new', { equipmentId: machine.id });
+  await company.server.ctx.db.execute(sql`
+    insert into cost_lines (id, org_id, work_order_id, category, quantity, unit_price, amount,
+      payer, status, created_by, created_at, decided_at)
+    select gen_random_uuid(), ${company.orgId}, ${order.id}, 'travel', 1, 0.01, 0.01,
+      'warranty', 'approved', ${company.engineer.id}, now(), now() from generate_series(1, 2100)`);
+  const { totals, csv } = await reported({ kind: 'warranty', group: 'Paged' });
+  expect(totals).toEqual(thrice(2100));
+  expect(new Set(csv.map((row) => row['Line id'])).size).toBe(2100);
+});

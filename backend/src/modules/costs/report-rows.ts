@@ -20,7 +20,7 @@ interface OrderFacts {
 
 /** An approved line, or a credit or debit note, whose `document` is then its own number. */
 export type ChargeRow = OrderFacts &
-  Pick<CostLine, 'id' | 'category' | 'rate' | 'label' | 'returnOfId' | 'receiptKey' | 'note'> & {
+  Pick<CostLine, 'id' | 'category' | 'rate' | 'label' | 'returnOfId' | 'note'> & {
     noteKind: 'credit' | 'debit' | null;
     document: string | null;
     engineer: string | null;
@@ -64,7 +64,7 @@ const FROZEN_FACTS = `s.order_number as "orderNumber", s.customer_name as custom
   s.serial_no as "serialNo", s.details ->> 'engineerName' as engineer`;
 // Rows travel as JSON, in which a decimal stays exact only as text.
 const LINE_FACTS = `l.id, l.category, l.rate, l.label, l.return_of_id as "returnOfId",
-  l.receipt_key as "receiptKey", l.note, l.quantity::text, l.unit_price::text as "unitPrice"`;
+  l.note, l.quantity::text, l.unit_price::text as "unitPrice"`;
 const NOTE_FACTS = `n.id, n.category, n.kind as "noteKind", n.number as document, n.reason as note,
   sign(n.amount)::int::text as quantity, abs(n.amount)::text as "unitPrice"`;
 

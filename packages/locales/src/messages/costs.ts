@@ -23,6 +23,7 @@ export const costMessages = {
   'rateUnit.dailyAllowance': ['d', '天'],
 
   'cost.receipt': ['Receipt', '票据'],
+  'cost.expense': ['Travel expense', '差旅费'],
   'cost.returned': ['Returned: {{part}}', '退库：{{part}}'],
   'cost.returnedAfterSettlement': [
     'Returned: {{quantity}} × {{part}}',

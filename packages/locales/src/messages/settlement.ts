@@ -19,7 +19,7 @@ export const settlementMessages = {
     '暂无配件。仓库出库的配件会自动计入。',
   ],
   'costs.noLines': ['No costs were recorded', '未记录任何费用'],
-  'costs.suggested': ['Suggested from your visit', '根据上门时间建议'],
+  'costs.suggested': ['Suggested from the visit', '根据上门时间建议'],
   'costs.visit': ['Visit of {{start}} to {{end}}', '上门时间 {{start}} 至 {{end}}'],
   'costs.addHours': ['Add {{hours}} h', '添加 {{hours}} 小时'],
   'costs.adjust': ['Adjust', '调整'],
@@ -87,7 +87,7 @@ export const settlementMessages = {
   'costForm.paidHint': ['To be reimbursed once approved', '批准后报销'],
   'costForm.payerReason': ['Why another payer', '变更承担方的原因'],
 
-  'settle.action': ['Settle', '结算'],
+  'order.do.settle': ['Settle', '结算'],
   'settle.title': ['Settle {{number}}', '结算 {{number}}'],
   'settle.confirm': ['Settle and issue the statement', '结算并生成结算单'],
   'settle.clear': ['Nothing blocks settlement.', '可以结算。'],
@@ -95,7 +95,6 @@ export const settlementMessages = {
     'Settling locks the lines. Later corrections are credit or debit notes.',
     '结算后明细将锁定，之后只能通过冲减单或补收单更正。',
   ],
-  'settle.notCompleted': ['The work is not completed yet', '工单尚未完工'],
   'settle.undecided_one': ['{{count}} cost line is not decided', '{{count}} 条费用明细待审核'],
   'settle.undecided_other': ['{{count}} cost lines are not decided', '{{count}} 条费用明细待审核'],
   'settle.review': ['Review the lines', '查看明细'],
@@ -190,6 +189,10 @@ export const settlementMessages = {
   'settlement.seeReady': ['See what is ready', '查看可结算工单'],
 
   'costReport.title': ['Reports', '报表'],
+  'costReport.tab.customers': ['Customers', '客户对账'],
+  'costReport.tab.reimbursements': ['Engineers', '报销'],
+  'costReport.tab.warranty': ['Warranty', '保修成本'],
+  'costReport.tab.unsettled': ['Unsettled', '未结算'],
   'costReport.about.customers': [
     'What customers were charged, by the day of each statement or note.',
     '向客户收取的费用，按结算单或更正单的日期统计。',

@@ -108,7 +108,6 @@ export function CostSheet({
       line ?? {
         category,
         rate,
-        receiptKey,
         label: (input.partId && part?.name) ?? null,
         returnOfId: null,
       },

@@ -5,7 +5,7 @@ import {
   type OrderCosts,
 } from '@after-sales/contract';
 import { costLineTitle } from '@after-sales/locales';
-import { isFinished, mayEditLine, suggestedLabour, visitsOf } from '@after-sales/rules';
+import { mayEditLine, suggestedLabour, visitsOf } from '@after-sales/rules';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryState } from '@/components/common/QueryState';
@@ -25,8 +25,10 @@ import {
 } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useCan } from '@/hooks/useCan';
+import { useIsDesk } from '@/hooks/useIsDesk';
 import { useOfflineQuery } from '@/hooks/useOfflineQuery';
 import { useT } from '@/hooks/useT';
+import { useUrlFilters } from '@/hooks/useUrlFilters';
 import type { CostDraft } from './cost-form.schema';
 import { CostSheet } from './CostSheet';
 import { CostSummary } from './CostSummary';
@@ -52,11 +54,12 @@ function Costs({ order, costs }: OrderProps & { costs: OrderCosts }): ReactEleme
   const approval = useApproval();
   const [draft, setDraft] = useState<CostDraft>();
   const [rejecting, setRejecting] = useState<CostLine>();
-  const [settling, setSettling] = useState(false);
+  const [{ ask }, setFilters] = useUrlFilters(['ask']);
+  const desk = useIsDesk();
 
   const locked = order.status === 'settled';
-  const cancelled = order.status === 'cancelled';
-  const mayAdd = !locked && !cancelled && (manages || order.assigneeId === user.id);
+  const mayAdd =
+    !locked && order.status !== 'cancelled' && (manages || order.assigneeId === user.id);
   const pending = lines.filter(({ status }) => status === 'pending');
   const suggestions = mayAdd ? suggestedLabour(visitsOf(order.events), lines) : [];
 
@@ -134,9 +137,17 @@ function Costs({ order, costs }: OrderProps & { costs: OrderCosts }): ReactEleme
     );
   }
 
+  const statement = costs.statement && (
+    <Stack>
+      <SectionHeading title={t('statement.title')} />
+      <StatementCard statement={costs.statement} costs={costs} />
+    </Stack>
+  );
+
   return (
     <>
       <InlineError error={approval.error} />
+      {!desk && statement}
       <Columns minWidth={380} gap="xl">
         <Stack>
           {lines.length === 0 && !mayAdd && (
@@ -145,12 +156,7 @@ function Costs({ order, costs }: OrderProps & { costs: OrderCosts }): ReactEleme
           {SECTIONS.map(sectionOf)}
         </Stack>
         <Stack>
-          {costs.statement && (
-            <>
-              <SectionHeading title={t('statement.title')} />
-              <StatementCard statement={costs.statement} costs={costs} />
-            </>
-          )}
+          {desk && statement}
           <SectionHeading title={t('costs.summary')} />
           <CostSummary lines={lines} />
           {manages && pending.length > 1 && (
@@ -160,14 +166,6 @@ function Costs({ order, costs }: OrderProps & { costs: OrderCosts }): ReactEleme
               label={t('costs.approveAll', { count: pending.length })}
               loading={approval.isPending}
               onPress={() => approval.mutate(pending)}
-            />
-          )}
-          {manages && !locked && !cancelled && (
-            <Button
-              variant={isFinished(order.status) ? 'primary' : 'outline'}
-              icon="lock-closed-outline"
-              label={t('settle.action')}
-              onPress={() => setSettling(true)}
             />
           )}
         </Stack>
@@ -181,7 +179,9 @@ function Costs({ order, costs }: OrderProps & { costs: OrderCosts }): ReactEleme
         />
       )}
       {rejecting && <RejectSheet line={rejecting} onClose={() => setRejecting(undefined)} />}
-      {settling && <SettleSheet order={order} lines={lines} onClose={() => setSettling(false)} />}
+      {ask === 'settle' && manages && !locked && (
+        <SettleSheet order={order} lines={lines} onClose={() => setFilters({ ask: '' })} />
+      )}
     </>
   );
 }

@@ -38,7 +38,7 @@ export function StatusOfLine({ line }: LineProps): ReactElement {
 }
 
 /** What a line is and how its amount comes about, with its receipt. */
-export function LineFacts({ line, amount = true }: LineProps & { amount?: boolean }): ReactElement {
+export function LineFacts({ line, inTable }: LineProps & { inTable?: boolean }): ReactElement {
   const t = useT();
   const formats = useFormats();
   const rejected = line.status === 'rejected';
@@ -47,13 +47,16 @@ export function LineFacts({ line, amount = true }: LineProps & { amount?: boolea
     line.payerReason &&
       t('costs.payerBecause', { payer: t(`payer.${line.payer}`), reason: line.payerReason })
   );
-  return (
+  const receipt = line.receiptKey && (
+    <Photo fileKey={line.receiptKey} size={sizes.button} label={t('cost.receipt')} />
+  );
+  const facts = (
     <Stack grow gap="none">
       <Row align="flex-start">
         <Text grow variant="label">
           {costLineTitle(line, t)}
         </Text>
-        {amount && (
+        {!inTable && (
           <Text
             variant="mono"
             color={rejected ? 'muted' : 'text'}
@@ -76,17 +79,21 @@ export function LineFacts({ line, amount = true }: LineProps & { amount?: boolea
           {joined(line.rejectionReason, line.decidedByName)}
         </Text>
       )}
-      {line.receiptKey && (
-        <Row style={styles.receipt}>
-          <Photo fileKey={line.receiptKey} size={sizes.button} label={t('cost.receipt')} />
-        </Row>
-      )}
+      {receipt && !inTable && <Row style={styles.receipt}>{receipt}</Row>}
     </Stack>
+  );
+  if (!inTable) return facts;
+  return (
+    <Row grow style={styles.cell}>
+      {facts}
+      {receipt}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   amount: { flexShrink: 0 },
+  cell: { paddingVertical: space.xs },
   struck: { textDecorationLine: 'line-through' },
   receipt: { marginTop: space.xs },
 });

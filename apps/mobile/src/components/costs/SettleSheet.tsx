@@ -9,7 +9,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Chip, ChipRow, InlineError, Notice, Sheet, Text, toast } from '@/components/ui';
+import { Button, InlineError, Notice, Row, Sheet, Text, toast } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiList';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
@@ -35,8 +35,7 @@ export function SettleSheet({ order, lines, onClose }: SettleSheetProps): ReactE
   }).items.length;
   const pending = lines.filter(({ status }) => status === 'pending');
   const blockers = settlementBlockers({ ...order, pendingCostLines: pending.length }, useNow());
-  const finished = isFinished(order.status);
-  const clear = finished && blockers.length === 0;
+  const clear = isFinished(order.status) && blockers.length === 0;
   const unbilled = suggestedLabour(visitsOf(order.events), lines).length;
   const settling = useMutation({
     async mutationFn() {
@@ -45,11 +44,6 @@ export function SettleSheet({ order, lines, onClose }: SettleSheetProps): ReactE
       onClose();
     },
   });
-
-  function askForRating(): void {
-    onClose();
-    router.setParams({ ask: 'rating' });
-  }
 
   return (
     <Sheet
@@ -68,28 +62,29 @@ export function SettleSheet({ order, lines, onClose }: SettleSheetProps): ReactE
         </>
       }
     >
-      {!finished && (
-        <Notice
-          tone="error"
-          title={t('settle.notCompleted')}
-          message={t('error.awaiting_rating')}
-        />
-      )}
       {blockers.includes('undecided_costs') && (
         <Notice
           tone="error"
           title={t('settle.undecided', { count: pending.length })}
           message={t('error.undecided_costs')}
         >
-          <ChipRow wrap>
-            <Chip icon="list-outline" label={t('settle.review')} onPress={onClose} />
-            <Chip
+          <Row wrap>
+            <Button
+              compact
+              variant="outline"
+              icon="list-outline"
+              label={t('settle.review')}
+              onPress={onClose}
+            />
+            <Button
+              compact
+              variant="outline"
               icon="checkmark-done"
               label={t('costs.approveAll', { count: pending.length })}
-              disabled={approval.isPending}
+              loading={approval.isPending}
               onPress={() => approval.mutate(pending)}
             />
-          </ChipRow>
+          </Row>
         </Notice>
       )}
       {blockers.includes('awaiting_rating') && order.completedAt && (
@@ -100,9 +95,15 @@ export function SettleSheet({ order, lines, onClose }: SettleSheetProps): ReactE
             time: formats.dateTime(settlesUnratedAt(order.completedAt).toISOString()),
           })}
         >
-          <ChipRow wrap>
-            <Chip icon="qr-code-outline" label={t('settle.askRating')} onPress={askForRating} />
-          </ChipRow>
+          <Row wrap>
+            <Button
+              compact
+              variant="outline"
+              icon="qr-code-outline"
+              label={t('settle.askRating')}
+              onPress={() => router.setParams({ ask: 'rating' })}
+            />
+          </Row>
         </Notice>
       )}
       {clear && <Notice tone="success" message={t('settle.clear')} />}

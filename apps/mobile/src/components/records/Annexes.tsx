@@ -1,6 +1,7 @@
 import { correctionInputSchema, recordRoutes, type ServiceRecord } from '@after-sales/contract';
 import { annexFacts, dotted } from '@after-sales/locales';
 import { useState, type ReactElement } from 'react';
+import { AnnexDocument } from '@/components/costs/AnnexDocument';
 import { FormSheet, SwitchField, TextField } from '@/components/forms';
 import { Badge, Button, Card, Notice, Row, SectionHeading, Stack, Text } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -72,6 +73,7 @@ export function Annexes({ record }: { record: ServiceRecord }): ReactElement {
             {annex.internal && <Badge icon="lock-closed-outline" label={t('record.internal')} />}
           </Row>
           <Facts facts={annexFacts(annex, wording)} />
+          <AnnexDocument workOrderId={record.id} annex={annex} />
         </Card>
       ))}
       {correcting && (

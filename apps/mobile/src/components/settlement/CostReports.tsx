@@ -71,7 +71,7 @@ export function CostReports(): ReactElement {
     <Stack>
       <SegmentedTabs
         label={t('costReport.title')}
-        tabs={costReportKinds.map((value) => ({ value, label: t(`costReport.${value}`) }))}
+        tabs={costReportKinds.map((value) => ({ value, label: t(`costReport.tab.${value}`) }))}
         value={kind}
         onChange={(report) => setFilters({ report })}
       />
@@ -79,7 +79,7 @@ export function CostReports(): ReactElement {
       <Card>
         <Row wrap gap="md" justify="space-between">
           <Stack gap="none">
-            <Text variant="monoLabel">{t('cost.total')}</Text>
+            <Text variant="monoLabel">{t(`costReport.${kind}`)}</Text>
             <Text role="status" variant="title">
               {total ? formats.money(total) : '—'}
             </Text>

@@ -68,8 +68,8 @@ export function LinesToDecide(): ReactElement {
           { title: t('field.order'), flex: 2, cell: order },
           {
             title: t('cost.item'),
-            flex: 3,
-            cell: (line) => <LineFacts line={line} amount={false} />,
+            flex: 4,
+            cell: (line) => <LineFacts line={line} inTable />,
           },
           {
             title: t('cost.payer'),

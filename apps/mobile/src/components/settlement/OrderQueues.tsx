@@ -90,7 +90,9 @@ export function ReadyOrders(): ReactElement {
   const settling = useMutation({
     async mutationFn(workOrderIds: string[]) {
       const title = t('settle.manyTitle', { count, amount: formats.money(total) });
-      if (!(await confirm({ title, message: t('settle.locks'), confirmLabel: t('settle.action') })))
+      if (
+        !(await confirm({ title, message: t('settle.locks'), confirmLabel: t('order.do.settle') }))
+      )
         return;
       const { settled, skipped } = await api(settlementRoutes.settleMany, {
         body: { workOrderIds },
@@ -134,7 +136,7 @@ export function ReadyOrders(): ReactElement {
           <SelectionBar selection={selection} amount={total}>
             <Button
               compact
-              label={count > 0 ? t('settle.count', { count }) : t('settle.action')}
+              label={count > 0 ? t('settle.count', { count }) : t('order.do.settle')}
               disabled={count === 0}
               loading={settling.isPending}
               onPress={() => settling.mutate(selection.chosen.map(({ id }) => id))}

@@ -13,6 +13,7 @@ export const actionIcons = {
   report: 'document-text-outline',
   complete: 'checkmark-done-outline',
   rate: 'star-outline',
+  settle: 'lock-closed-outline',
   note: 'chatbox-outline',
   edit: 'create-outline',
   share: 'qr-code-outline',
@@ -46,6 +47,8 @@ export function offeredActions(order: Order, actor: LifecycleActor, now: Date): 
     report: may('completed') && !manages,
     complete: may('completed') && !manages,
     rate: may('rated'),
+    // Offered while it is still blocked too, since its sheet says by what.
+    settle: manages && isFinished(order.status) && order.status !== 'settled',
     note: may('note'),
     edit: manages && isOpen(order.status),
     share: Boolean(order.trackingUrl) && order.status !== 'cancelled',
@@ -56,7 +59,7 @@ export function offeredActions(order: Order, actor: LifecycleActor, now: Date): 
   };
   const stranded = order.declinedAt !== null || order.assigneeInactive;
   const nextSteps: OrderAction[] = [
-    ...(['dispatch', 'accept', 'checkIn', 'rate'] as const),
+    ...(['dispatch', 'accept', 'checkIn', 'rate', 'settle'] as const),
     ...(order.checkedInAt ? (['progress', 'complete'] as const) : []),
     ...(stranded ? (['redispatch', 'closeUnresolved'] as const) : []),
   ];

@@ -22,7 +22,7 @@ const taps = {
 type Tap = keyof typeof taps;
 export type SheetAction = Exclude<
   OrderAction,
-  Tap | 'report' | 'complete' | 'closeUnresolved' | 'followUp'
+  Tap | 'report' | 'complete' | 'closeUnresolved' | 'followUp' | 'settle'
 >;
 
 const isTap = (action: OrderAction): action is Tap => action in taps;
@@ -55,6 +55,7 @@ export function useOrderActions(order: LocalOrder): OrderActions {
   const start = (action: OrderAction): void => {
     if (tap.isPending) return;
     if (isTap(action)) tap.mutate(action);
+    else if (action === 'settle') router.setParams({ tab: 'costs', ask: 'settle' });
     else if (action === 'report') router.push(`/orders/${order.id}/report`);
     else if (action === 'complete' || action === 'closeUnresolved') {
       router.push(`/orders/${order.id}/complete`);
