@@ -16,7 +16,7 @@ export const taskScreenMessages = {
   'taskReport.details': ['{{type}} details', '{{type}}详情'],
   'taskReport.machine': ['State of the machine', '设备状态'],
   'taskReport.relatedOrder': ['Related order', '关联工单'],
-  'taskReport.addTo': ['Add to {{name}}', '添加{{name}}'],
+  'taskReport.addTo': ['{{name}}: add one', '添加{{name}}'],
   'taskReport.time': ['Time', '时刻'],
   'taskReport.now': ['Now', '现在'],
   'taskReport.note': ['Note', '备注'],

@@ -3,7 +3,7 @@ import type { Catalogue } from '../catalogue';
 /** The words of a task report, shared by its form, its record and its PDF. */
 export const taskTypeMessages = {
   'task.field.hourMeter': ['Hour meter', '累计运行时间'],
-  'task.field.finalState': ['Machine left', '设备最终状态'],
+  'task.field.finalState': ['Final state', '设备最终状态'],
   'task.field.controller': ['Controller', '数控系统型号'],
   'task.field.softwareVersion': ['Software version', '系统软件版本'],
   'task.field.acceptance': ['Acceptance', '验收结论'],
@@ -119,7 +119,7 @@ export const taskTypeMessages = {
   'task.column.item': ['Item', '检查项目'],
   'task.column.limits': ['Limits', '允许范围'],
   'task.column.previous': ['Last visit', '上次值'],
-  'task.column.found': ['As found', '调整前'],
+  'task.column.found': ['As found', '实测值'],
   'task.column.left': ['As left', '调整后'],
   'task.column.result': ['Result', '结论'],
   'task.checklist': ['Checklist', '检查表'],

@@ -66,6 +66,10 @@ export function durationText(minutes: number, t: ReportWords['t']): string {
   return t('task.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
+export function versionText(version: number, t: ReportWords['t']): string {
+  return version === 0 ? t('task.checklistBuiltIn') : t('task.checklistVersion', { version });
+}
+
 /** What cannot be read is shown as it was typed. */
 function presentValue(field: ReportField, typed = '', { t, formats }: ReportWords): PresentedValue {
   const value = readField(field, typed);
@@ -121,8 +125,7 @@ export function presentReport(filled: FilledReport, words: ReportWords): Present
   const { checklist, report } = filled;
   const { t, language } = words;
   const tally = tallyOf(rowsOf(checklist), report);
-  const { version, model } = checklist;
-  const name = version === 0 ? t('task.checklistBuiltIn') : t('task.checklistVersion', { version });
+  const name = versionText(checklist.version, t);
   return {
     facts: presentFacts(filled, words),
     tables: taskTypes[checklist.type].lists
@@ -143,6 +146,6 @@ export function presentReport(filled: FilledReport, words: ReportWords): Present
       .filter((verdict) => tally[verdict] > 0)
       .map((verdict) => `${t(`task.verdict.${verdict}`)} ${tally[verdict]}`)
       .join(' · '),
-    checklistName: model ? `${name} · ${model}` : name,
+    checklistName: checklist.model ? `${name} · ${checklist.model}` : name,
   };
 }

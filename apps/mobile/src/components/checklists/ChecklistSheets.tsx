@@ -68,6 +68,8 @@ export function RowSheet({ item, onSave, onClose }: ItemSheetProps<ChecklistRow>
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
+  // An error about the pair of limits is shown under the upper one.
+  const recheckLimits = (): void => void (form.getFieldState('max').invalid && form.trigger('max'));
   return (
     <FormSheet
       title={t(item ? 'checklist.editRow' : 'checklist.addRow')}
@@ -91,7 +93,13 @@ export function RowSheet({ item, onSave, onClose }: ItemSheetProps<ChecklistRow>
       {kind === 'measurement' && (
         <>
           <Columns minWidth={120}>
-            <TextField control={control} name="min" keypad="signed" label={t('checklist.min')} />
+            <TextField
+              control={control}
+              name="min"
+              onBlur={recheckLimits}
+              keypad="signed"
+              label={t('checklist.min')}
+            />
             <TextField control={control} name="max" keypad="signed" label={t('checklist.max')} />
           </Columns>
           <TextField

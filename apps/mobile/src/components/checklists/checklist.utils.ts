@@ -1,6 +1,6 @@
 import type { Checklist, OrderType } from '@after-sales/contract';
 import type { Translate } from '@after-sales/locales';
-import { rowsOf } from '@after-sales/rules';
+import { rowsOf, versionText } from '@after-sales/rules';
 import type { Href } from 'expo-router';
 
 export function checklistHref(type: OrderType, model: string | null): Href {
@@ -8,8 +8,7 @@ export function checklistHref(type: OrderType, model: string | null): Href {
 }
 
 export function describeChecklist(checklist: Checklist, t: Translate): string {
-  const { version } = checklist;
-  const name = version === 0 ? t('task.checklistBuiltIn') : t('task.checklistVersion', { version });
+  const name = versionText(checklist.version, t);
   return `${name} · ${t('checklist.rows', { count: rowsOf(checklist).length })}`;
 }
 

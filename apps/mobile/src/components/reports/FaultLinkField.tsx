@@ -7,6 +7,7 @@ import { SearchBox } from '@/components/lists';
 import type { OrderProps } from '@/components/orders/order.utils';
 import { EmptyState, MenuRow, SectionHeading, Sheet } from '@/components/ui';
 import { useT } from '@/hooks/useT';
+import { hasWords } from '@/lib/text-search';
 import { useSimilarFaults } from './useSimilarFaults';
 
 const ENTRIES_SHOWN = 20;
@@ -16,11 +17,9 @@ interface FaultLinkProps extends InputProps<string>, OrderProps {
 }
 
 function containing(library: FaultEntry[], typed: string): FaultEntry[] {
-  const words = typed.toLowerCase().split(/\s+/);
-  return library.filter(({ model, symptom, cause, fix, tags }) => {
-    const text = [model, symptom, cause, fix, ...tags].join(' ').toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
+  return library.filter(({ model, symptom, cause, fix, tags }) =>
+    hasWords([model, symptom, cause, fix, ...tags], typed)
+  );
 }
 
 function FaultLinkInput({

@@ -3,6 +3,7 @@ import { isUnreadable, type ReportField } from '@after-sales/rules';
 import type { ReactElement } from 'react';
 import { ChoiceInput, DateInput, TextBox } from '@/components/forms';
 import { useT } from '@/hooks/useT';
+import { NumberBox } from './NumberBox';
 import { TimeInput } from './TimeInput';
 
 interface FieldInputProps {
@@ -15,7 +16,7 @@ interface FieldInputProps {
   maxLength?: number;
 }
 
-const keypads = { line: 'text', number: 'decimal', signed: 'signed' } as const;
+const keypads = { number: 'decimal', signed: 'signed' } as const;
 
 export function FieldInput({
   field,
@@ -55,7 +56,9 @@ export function FieldInput({
       return <TimeInput {...input} />;
     case 'paragraph':
       return <TextBox multiline maxLength={maxLength} {...input} />;
+    case 'line':
+      return <TextBox maxLength={reportLimits.short} {...input} />;
     default:
-      return <TextBox keypad={keypads[kind]} maxLength={reportLimits.short} {...input} />;
+      return <NumberBox keypad={keypads[kind]} maxLength={reportLimits.short} {...input} />;
   }
 }

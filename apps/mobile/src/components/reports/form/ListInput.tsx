@@ -25,7 +25,7 @@ export function ListInput({ list, entries, onChange }: ListInputProps): ReactEle
   return (
     <Stack>
       {entries.map((entry, index) => {
-        const title = `${name} ${index + 1}`;
+        const title = `${name} · ${index + 1}`;
         const removal = t('common.removeNamed', { name: title });
         const set = (key: string, value: string): void =>
           onChange(entries.map((other) => (other === entry ? { ...entry, [key]: value } : other)));
@@ -59,8 +59,7 @@ export function ListInput({ list, entries, onChange }: ListInputProps): ReactEle
           compact
           variant="outline"
           icon="add"
-          label={name}
-          aria-label={t('taskReport.addTo', { name })}
+          label={t('taskReport.addTo', { name })}
           onPress={() => onChange([...entries, {}])}
         />
       )}

@@ -26,6 +26,7 @@ import { haptics } from '@/lib/haptics';
 import { useLanguageStore } from '@/stores/language.store';
 import { VerdictBadge } from '../Verdicts';
 import { FollowUpOffer } from './FollowUpOffer';
+import { NumberBox } from './NumberBox';
 import type { EditReport } from './useReportEditor';
 
 interface ReadingsProps {
@@ -65,7 +66,7 @@ function Readings({ row, entry, previous, set }: ReadingsProps): ReactElement {
         <Row gap="md" align="flex-start">
           {(['found', 'left'] as const).map((moment) => (
             <Stack key={moment} grow>
-              <TextBox
+              <NumberBox
                 label={t(`task.column.${moment}`)}
                 keypad={canBeNegative ? 'signed' : 'decimal'}
                 placeholder={row.unit}

@@ -41,6 +41,7 @@ export function TimeInput({ label, value, error, onChange }: InputProps<string>)
             placeholder="hh:mm"
             maxLength={5}
             value={typed.time}
+            onBlur={() => setTyped(wallTimeOf(value ?? '', timeZone))}
             onChange={(time) => change({ date: typed.date || (time && now().date), time })}
           />
         </View>

@@ -20,11 +20,19 @@ interface ReportEditor extends ReportDraft {
 export function useReportEditor(orderId: string, start: ReportDraft): ReportEditor {
   const t = useT();
   const { setText } = useLocalDraft(reportDraftKey(orderId));
-  const [checklist] = useState(start.checklist);
+  const [checklist, setChecklist] = useState(start.checklist);
   const [report, setReport] = useState(start.report);
   const [error, setError] = useState<unknown>();
   const latest = useRef(report);
   const queued = useRef(report);
+
+  // The form opens on the device's copy; a draft from another device may arrive a moment later.
+  useEffect(() => {
+    if ((start.report.editedAt ?? '') <= (latest.current.editedAt ?? '')) return;
+    latest.current = queued.current = start.report;
+    setReport(start.report);
+    setChecklist(start.checklist);
+  }, [start]);
 
   const edit = useCallback<EditReport>(
     (change) => {
