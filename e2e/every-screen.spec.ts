@@ -1,10 +1,15 @@
 import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { formWith, spawnServer, testPhoto } from '@after-sales/backend/testing';
 import { demoRoutes, documentRoutes, mediaRoutes, roles } from '@after-sales/contract';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { mayOpen } from '../apps/mobile/src/components/navigation/destinations';
 import { desk, phone, signedInAs } from './fixtures';
+
+// The app is a CommonJS package, as Expo expects.
+const { mayOpen } = createRequire(import.meta.url)(
+  '../apps/mobile/src/components/navigation/destinations'
+);
 
 const screens = readdirSync('apps/mobile/app/(app)', { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))

@@ -4,12 +4,12 @@ export const localeTags: Record<Language, string> = { en: 'en-GB', zh: 'zh-CN' }
 
 export interface Formats {
   /** A calendar date, which reads the same in every time zone. */
-  date(calendarDate: string): string;
+  date: (calendarDate: string) => string;
   /** The day of an instant, in the organisation's time zone. */
-  day(instant: string): string;
-  dateTime(instant: string): string;
-  time(instant: string): string;
-  money(amount: string): string;
+  day: (instant: string) => string;
+  dateTime: (instant: string) => string;
+  time: (instant: string) => string;
+  money: (amount: string) => string;
 }
 
 interface Place {
