@@ -7,5 +7,5 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'un
 export function pathOfNotice({ topic, workOrderId, partId }: Notification): string {
   if (workOrderId) return `/orders/${workOrderId}`;
   if (partId) return `/parts/${partId}`;
-  return { orders: '/orders', costs: '/costs', parts: '/parts', alerts: '/alerts' }[topic];
+  return { orders: '/orders', costs: '/settlement', parts: '/parts', alerts: '/alerts' }[topic];
 }
