@@ -61,7 +61,9 @@ export async function oncePer(
   try {
     await work();
   } catch (error) {
-    await ctx.db.delete(jobRuns).where(and(eq(jobRuns.name, name), eq(jobRuns.period, period)));
+    const claim = and(eq(jobRuns.name, name), eq(jobRuns.period, period));
+    // In a failed transaction this fails too, and the rollback frees the period instead.
+    await Promise.allSettled([ctx.db.delete(jobRuns).where(claim)]);
     throw error;
   }
 }

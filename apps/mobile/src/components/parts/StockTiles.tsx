@@ -28,7 +28,6 @@ export function StockTiles({ stock }: { stock: PartStats['stock'] | undefined })
       <FigureTile
         label={t('parts.stockValue')}
         value={stock && formats.money(stock.value)}
-        hint={stock && t('parts.count', { count: stock.parts })}
         icon="cube-outline"
         tone="violet"
         href="/parts"
