@@ -255,5 +255,6 @@ test('an export of several pages holds each line once, also those approved in on
       'warranty', 'approved', ${company.engineer.id}, now(), now() from generate_series(1, 2100)`);
   const { totals, csv } = await reported({ kind: 'warranty', group: 'Paged' });
   expect(totals).toEqual(thrice(2100));
+  expect(csv[0]).toMatchObject({ 'Work order': order.number, Customer: company.plant.name });
   expect(new Set(csv.map((row) => row['Line id'])).size).toBe(2100);
 });

@@ -74,15 +74,22 @@ const lookUp = (table: string, alias: string, condition: string): string =>
 
 const withMachine = lookUp('equipment', 'm', 'id = o.equipment_id');
 const withCustomer = lookUp('customers', 'c', 'id = o.customer_id');
-const withOrderOf = (alias: string): string =>
-  `${lookUp('work_orders', 'o', `id = ${alias}.work_order_id`)} ${withMachine}`;
 const withStatementOf = (alias: string): string =>
   lookUp('statements', 's', `work_order_id = ${alias}.work_order_id`);
+
+/** An order's facts from its statement. The order itself is read only while it has none. */
+const FACTS_OF_LINE = `left join lateral (
+  select ${FROZEN_FACTS}, s.number as document from statements s
+    where s.work_order_id = l.work_order_id
+  union all
+  select ${ORDER_FACTS}, (select name from users where id = o.assignee_id), null
+    from work_orders o ${withMachine} ${withCustomer} where o.id = l.work_order_id
+  limit 1) facts on true`;
 
 const ENGINEER = 'coalesce(l.engineer_id, l.created_by)';
 /** Stands for the model of an order without a machine. */
 export const NO_MACHINE = '(none)';
-const MODEL = raw(`coalesce(m.model, '${NO_MACHINE}')`);
+const modelIn = (alias: string): SQL => raw(`coalesce(${alias}.model, '${NO_MACHINE}')`);
 
 const statementLines: Source = {
   table: raw('statements'),
@@ -108,11 +115,11 @@ const notes = (payer: string, group: SQL): Source => ({
   alias: raw('n'),
   where: sql`n.payer = ${payer}`,
   at: raw('n.issued_at'),
-  joins: raw(withOrderOf('n')),
+  joins: raw(withStatementOf('n')),
   amount: raw('n.amount'),
   orderId: raw('n.work_order_id'),
   group,
-  detailJoins: raw(withStatementOf('n')),
+  detailJoins: raw(''),
   details: raw(`${NOTE_FACTS}, ${FROZEN_FACTS}`),
 });
 
@@ -121,13 +128,13 @@ const approvedLines = (condition: string, group: SQL): Source => ({
   alias: raw('l'),
   where: raw(`l.status = 'approved' and ${condition}`),
   at: raw('l.decided_at'),
-  joins: raw(withOrderOf('l')),
+  joins: raw(FACTS_OF_LINE),
   amount: raw('l.amount'),
   orderId: raw('l.work_order_id'),
   group,
-  detailJoins: raw(`${withCustomer} ${withStatementOf('l')}
-    ${lookUp('users', 'u', 'id = coalesce(l.engineer_id, o.assignee_id)')}`),
-  details: raw(`${LINE_FACTS}, ${ORDER_FACTS}, s.number as document, u.name as engineer`),
+  detailJoins: raw(lookUp('users', 'u', 'id = l.engineer_id')),
+  details: raw(`${LINE_FACTS}, facts."orderNumber", facts.customer, facts.model, facts."serialNo",
+    facts.document, coalesce(u.name, facts.engineer) as engineer`),
 });
 
 function unsettledOrders({ timeZone }: Actor, now: Date): Source {
@@ -160,9 +167,12 @@ function unsettledOrders({ timeZone }: Actor, now: Date): Source {
 /** The report's rows within its range of days, for the caller's organisation. */
 export function sourcesOf(actor: Actor, now: Date, { kind, from, to }: CostReportQuery): Source[] {
   const sources: Record<CostReportKind, () => Source[]> = {
-    customers: () => [statementLines, notes('customer', raw('o.customer_id'))],
+    customers: () => [statementLines, notes('customer', raw('s.customer_id'))],
     reimbursements: () => [approvedLines('l.paid_by_engineer', raw(ENGINEER))],
-    warranty: () => [approvedLines(`l.payer = 'warranty'`, MODEL), notes('warranty', MODEL)],
+    warranty: () => [
+      approvedLines(`l.payer = 'warranty'`, modelIn('facts')),
+      notes('warranty', modelIn('s')),
+    ],
     unsettled: () => [unsettledOrders(actor, now)],
   };
   const startOf = (date: string): string => startOfCalendarDate(date, actor.timeZone);

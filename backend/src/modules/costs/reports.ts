@@ -86,15 +86,14 @@ async function readPage<Row>(
   return found(
     await ctx.db.execute<PageOf<Row>>(sql`
       with page as materialized (
-        select * from ${table} ${alias}
+        select *, (${at} at time zone ${actor.timeZone})::date::text as day from ${table} ${alias}
         where ${source.where} ${after ? sql`and (${position}) > (${after[0]}, ${after[1]})` : sql``}
         order by ${position} limit ${PAGE_ROWS})
       select
         (select json_build_array(${position}) from page ${alias}
           order by ${at} desc, ${alias}.id desc limit 1) as "end",
         (select json_agg(exported) from (
-          select ${source.details}, ${source.amount}::text as amount,
-            (${at} at time zone ${actor.timeZone})::date as date
+          select ${source.details}, ${source.amount}::text as amount, ${alias}.day as date
           from page ${alias} ${source.joins} ${source.detailJoins}
           where ${isInGroup(source, group)} order by ${position}, 1) exported) as rows`)
   );

@@ -7,7 +7,7 @@ import { useT } from '@/hooks/useT';
 
 export function CostSummary({ lines }: { lines: readonly CostLine[] }): ReactElement {
   const t = useT();
-  const { money } = useFormats();
+  const formats = useFormats();
   const approved = approvedOf(lines);
   const pending = lines.filter(({ status }) => status === 'pending');
   const { total, customerPays, companyBears } = totalsOf(approved);
@@ -18,19 +18,19 @@ export function CostSummary({ lines }: { lines: readonly CostLine[] }): ReactEle
           mono
           key={name}
           label={t(`costCategory.${name}`)}
-          value={money(sumOf(approved.filter(({ category }) => category === name)))}
+          value={formats.money(sumOf(approved.filter(({ category }) => category === name)))}
         />
       ))}
       <Divider />
       <Row justify="space-between">
         <Text variant="strong">{t('cost.total')}</Text>
-        <Text variant="heading">{money(total)}</Text>
+        <Text variant="heading">{formats.money(total)}</Text>
       </Row>
-      <FactRow mono label={t('cost.customerPays')} value={money(customerPays)} />
-      <FactRow mono label={t('cost.companyBears')} value={money(companyBears)} />
+      <FactRow mono label={t('cost.customerPays')} value={formats.money(customerPays)} />
+      <FactRow mono label={t('cost.companyBears')} value={formats.money(companyBears)} />
       {pending.length > 0 && (
         <Text variant="small" color="warning">
-          {t('costs.notCounted', { count: pending.length, amount: money(sumOf(pending)) })}
+          {t('costs.notCounted', { count: pending.length, amount: formats.money(sumOf(pending)) })}
         </Text>
       )}
     </Card>
