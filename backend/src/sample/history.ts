@@ -85,5 +85,13 @@ export async function makeHistory(
   const threeDaysAgo = new Date(Date.now() - 72 * HOUR).toISOString();
   await product.ctx.db.delete(notifications).where(lt(notifications.at, threeDaysAgo));
   await company.dispatcher.call(alertRoutes.run, {});
+  // Old warranty reminders would have been dealt with in their day.
+  const { items: alerts } = await company.dispatcher.call(alertRoutes.list, {
+    query: { state: 'open' },
+  });
+  const lastMonth = calendarDateAt(new Date(Date.now() - 30 * 24 * HOUR), SAMPLE_TIME_ZONE);
+  for (const { id, dueDate } of alerts) {
+    if (dueDate < lastMonth) await company.dispatcher.call(alertRoutes.dismiss, { params: { id } });
+  }
   return company;
 }
