@@ -82,7 +82,6 @@ export const costReportKinds = ['customers', 'reimbursements', 'warranty', 'unse
 export type CostReportKind = (typeof costReportKinds)[number];
 
 export const ageBands = ['0-7', '8-30', '31-60', '61-90', '91+'] as const;
-export type AgeBand = (typeof ageBands)[number];
 
 const reportQuery = periodQuery.safeExtend({
   kind: z.enum(costReportKinds),

@@ -29,7 +29,6 @@ export const BUILT_IN_CHECKLIST = 'built-in';
 export const checklistId = z.union([id, z.literal(BUILT_IN_CHECKLIST)]);
 
 export const finalStates = ['running', 'restricted', 'stopped'] as const;
-export type FinalState = (typeof finalStates)[number];
 
 export const checkStates = ['ok', 'adjusted', 'failed', 'not_applicable'] as const;
 export type CheckState = (typeof checkStates)[number];

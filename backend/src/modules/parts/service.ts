@@ -2,4 +2,3 @@ export { addCategories, saveParts } from './bulk';
 export { listParts } from './catalogue';
 export { allCategories } from './categories';
 export { partsUsedOn } from './request-reads';
-export { moveStock } from './stock';

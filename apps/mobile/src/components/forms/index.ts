@@ -1,6 +1,6 @@
 export { ChoiceField, ChoiceInput } from './ChoiceField';
 export { DateField, DateInput } from './DateField';
-export { bound, Field, useBinding } from './Field';
+export { bound, Field } from './Field';
 export { FormSheet, SubmitBar, useAskBeforeLeaving } from './FormSheet';
 export { PickerField, PickerInput, PickerList, PickerSheet } from './PickerField';
 export { SwitchField, SwitchInput } from './SwitchField';

@@ -8,7 +8,7 @@ import { OrderMarks } from '../OrderMarks';
 
 function twoLines(first: string, second: string, variant: 'mono' | 'small'): ReactElement {
   return (
-    <Stack gap="none">
+    <Stack grow gap="none">
       <Text variant={variant} numberOfLines={1}>
         {first}
       </Text>
