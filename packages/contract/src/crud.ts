@@ -21,13 +21,14 @@ export function crudRoutes<const R extends Resource>(resource: R) {
   const all: R['path'] = resource.path;
   const one = `${all}/:id` as const;
   const reply: R['entity'] = resource.entity;
+  const { query, create, update }: Pick<R, 'query' | 'create' | 'update'> = resource;
   return {
     list: route({
       method: 'GET',
       path: all,
       access: read,
       summary: `List or search: ${noun}`,
-      query: resource.query as R['query'],
+      query,
       reply: pageOf(reply),
     }),
     get: route({ method: 'GET', path: one, access: read, summary: `Read one ${noun}`, reply }),
@@ -36,7 +37,7 @@ export function crudRoutes<const R extends Resource>(resource: R) {
       path: all,
       access: edit,
       summary: `Create one ${noun}`,
-      body: resource.create as R['create'],
+      body: create,
       reply,
     }),
     update: route({
@@ -44,7 +45,7 @@ export function crudRoutes<const R extends Resource>(resource: R) {
       path: one,
       access: edit,
       summary: `Change one ${noun}`,
-      body: resource.update as R['update'],
+      body: update,
       reply,
     }),
     remove: route({ method: 'DELETE', path: one, access: edit, summary: `Delete one ${noun}` }),

@@ -7,7 +7,6 @@ import { found } from '../../core/errors';
 import { newId } from '../../core/tokens';
 import { orderEvents, workOrders, type EventRow, type OrderRow } from './tables';
 
-// eslint-disable-next-line @typescript-eslint/no-unused-vars
 const { search, ...orderColumns } = getTableColumns(workOrders);
 export { orderColumns };
 

@@ -111,6 +111,8 @@ export class StepSender {
     try {
       return await this.call({ method, path, body }, readJson);
     } catch (error) {
+      // A deletion whose reply was lost finds nothing the second time.
+      if (method === 'DELETE' && isRefusal(error) && error.code === 'not_found') return undefined;
       // The server clears uploads that nothing came to use, and a phone can be away that long.
       if (!isRefusal(error) || error.code !== 'file_missing') throw error;
       await this.files.upload(fileKeys, { again: true });
