@@ -1,4 +1,4 @@
-import { Redirect, Stack, usePathname } from 'expo-router';
+import { Redirect, router, Stack, usePathname } from 'expo-router';
 import { Suspense, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Skeleton } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsDesk } from '@/hooks/useIsDesk';
+import { useShortcut } from '@/hooks/useShortcut';
 import { useSessionStore } from '@/stores/session.store';
 import { NotFound } from './DeadEnds';
 import { mayOpen } from './destinations';
@@ -32,7 +33,10 @@ const recentOnly: ComponentProps<typeof Stack>['screenLayout'] = ({
   return <Suspense fallback={loading}>{isRecent && children}</Suspense>;
 };
 
+const openSearch = (): void => router.navigate('/search');
+
 function SignedIn(): ReactElement {
+  useShortcut('ctrl+k', openSearch);
   const desk = useIsDesk();
   const pathname = usePathname();
   const { role } = useAccount().user;
