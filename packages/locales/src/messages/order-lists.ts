@@ -77,7 +77,7 @@ export const orderListMessages = {
   ],
   'board.empty': ['No orders', '暂无工单'],
 
-  'agenda.title': ['Agenda', '排程'],
+  'agenda.title': ['Agenda', '日程'],
   'agenda.previous': ['Previous week', '上一周'],
   'agenda.next': ['Next week', '下一周'],
   'agenda.day': ['Day', '日期'],

@@ -39,7 +39,7 @@ export function useOrderColumns(): Column<ListedOrder>[] {
       title: t('field.status'),
       width: 144,
       cell: (order) => (
-        <Stack gap="xs">
+        <Stack grow gap="xs">
           <StatusBadge status={order.status} />
           <OrderMarks order={order} />
         </Stack>

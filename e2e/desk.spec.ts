@@ -1,0 +1,76 @@
+import { desk, expect, test } from './fixtures';
+
+test('a report appears on an open board, and is dispatched there by keyboard', async ({
+  company,
+  open,
+}) => {
+  const machine = await company.addMachine();
+  await company.addUser('engineer', 'Zhou Min');
+  const board = await open(company.dispatcher, '/app/board', desk);
+  const column = (name: string) => board.getByRole('group', { name, exact: true });
+  await expect(column('New')).toContainText('No orders');
+
+  const operator = await open(null, machine.reportUrl);
+  await operator.getByLabel('Electrical').check();
+  await operator.getByLabel('What is wrong?').fill('The main breaker trips at start-up');
+  await operator.getByLabel('Your name').fill('Lin Wei');
+  await operator.getByLabel('Phone number').fill('13800001111');
+  await operator.getByRole('button', { name: 'Send report' }).click();
+  await expect(column('New')).toContainText('The main breaker trips');
+
+  await board.keyboard.press('d');
+  await expect(board.getByRole('button', { name: 'Dispatch to Eli Engineer' })).toBeFocused();
+  await board.keyboard.press('ArrowDown');
+  await board.keyboard.press('Enter');
+  await expect(column('Dispatched')).toContainText('Zhou Min');
+  await expect(column('New')).toContainText('No orders');
+});
+
+test('a declined order stands out, and the agenda shows who took it over', async ({
+  company,
+  open,
+}) => {
+  const order = await company.addOrder('dispatched');
+  await company.addUser('engineer', 'Zhou Min');
+  await company.step(company.engineer, order.id, { kind: 'declined', text: 'On leave' });
+  const page = await open(company.dispatcher, '/app/', desk);
+  await expect(page.getByRole('link', { name: new RegExp(order.number) })).toContainText(
+    'Declined'
+  );
+  await page.getByRole('button', { name: `Re-dispatch ${order.number}` }).click();
+  await page.getByRole('radio', { name: /Eli Engineer/ }).click();
+  await expect(page.getByText('Eli Engineer has declined this job.')).toBeVisible();
+  await page.getByRole('radio', { name: /Zhou Min/ }).click();
+  await page.getByRole('button', { name: 'Dispatch to Zhou Min' }).click();
+  await expect(page.getByText('No dispatched order is late')).toBeVisible();
+
+  await page.goto('/app/agenda');
+  await expect(page.getByRole('group', { name: 'Zhou Min' })).toContainText(order.serialNo);
+  await page.getByRole('button', { name: 'Next week' }).click();
+  await expect(page.getByRole('group', { name: 'Zhou Min' })).toContainText('0 planned');
+});
+
+test('filters survive a reload, and Ctrl+K finds an order by phone number', async ({
+  company,
+  open,
+}) => {
+  const waiting = await company.addOrder('new', { contactPhone: '13955557777' });
+  const done = await company.addOrder('completed');
+  const page = await open(company.dispatcher, '/app/orders', desk);
+  const shown = (text: string) => page.getByText(text).filter({ visible: true });
+  await expect(shown(waiting.number)).toBeVisible();
+  await expect(shown(done.number)).toBeHidden();
+  await page.getByRole('radio', { name: 'Completed' }).click();
+  await expect(shown(waiting.number)).toBeHidden();
+  await page.reload();
+  await expect(shown(done.number)).toBeVisible();
+  await expect(shown(waiting.number)).toBeHidden();
+
+  await page.keyboard.press('Control+k');
+  await expect(page.getByRole('heading', { name: 'Search' })).toBeVisible();
+  await page.keyboard.type('139 5555 7777');
+  await shown(waiting.number).click();
+  await expect(page).toHaveURL(new RegExp(waiting.id));
+  await page.goto('/app/search');
+  await expect(page.getByRole('button', { name: '139 5555 7777', exact: true })).toBeVisible();
+});
