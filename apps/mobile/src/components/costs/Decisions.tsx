@@ -4,11 +4,10 @@ import {
   rejectionSchema,
   type CostLine,
 } from '@after-sales/contract';
-import { costLineTitle } from '@after-sales/locales';
+import { dotted, costLineTitle } from '@after-sales/locales';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FormSheet, TextField } from '@/components/forms';
-import { joined } from '@/components/orders/order.utils';
 import { IconButton, Row, toast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useFormats } from '@/hooks/useFormats';
@@ -90,7 +89,7 @@ export function RejectSheet({
     <FormSheet
       danger
       title={t('costs.rejectNamed', { name: costLineTitle(line, t) })}
-      subtitle={joined(line.orderNumber, formats.money(line.amount))}
+      subtitle={dotted(line.orderNumber, formats.money(line.amount))}
       submitLabel={t('costs.reject')}
       form={form}
       onClose={onClose}

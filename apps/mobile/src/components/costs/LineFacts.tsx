@@ -1,9 +1,8 @@
 import type { CostStatus, Payer } from '@after-sales/contract';
-import { costLineQuantity, costLineTitle } from '@after-sales/locales';
+import { dotted, costLineQuantity, costLineTitle } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Photo } from '@/components/media';
-import { joined } from '@/components/orders/order.utils';
 import { Badge, Row, Stack, Text } from '@/components/ui';
 import { sizes, space, type Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
@@ -42,7 +41,7 @@ export function LineFacts({ line, inTable }: LineProps & { inTable?: boolean }):
   const t = useT();
   const formats = useFormats();
   const rejected = line.status === 'rejected';
-  const remarks = joined(
+  const remarks = dotted(
     line.note,
     line.payerReason &&
       t('costs.payerBecause', { payer: t(`payer.${line.payer}`), reason: line.payerReason })
@@ -67,7 +66,7 @@ export function LineFacts({ line, inTable }: LineProps & { inTable?: boolean }):
         )}
       </Row>
       <Text variant="small" color="secondary">
-        {joined(
+        {dotted(
           `${costLineQuantity(line, t)} × ${formats.money(line.unitPrice)}`,
           line.partRequestId ? t('costs.fromStore') : line.createdByName,
           line.paidByEngineer && t('cost.paidByEngineer')
@@ -76,7 +75,7 @@ export function LineFacts({ line, inTable }: LineProps & { inTable?: boolean }):
       {remarks !== '' && <Text variant="small">{remarks}</Text>}
       {rejected && (
         <Text variant="small" color="error">
-          {joined(line.rejectionReason, line.decidedByName)}
+          {dotted(line.rejectionReason, line.decidedByName)}
         </Text>
       )}
       {receipt && !inTable && <Row style={styles.receipt}>{receipt}</Row>}

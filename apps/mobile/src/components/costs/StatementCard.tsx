@@ -4,10 +4,10 @@ import {
   type OrderCosts,
   type Statement,
 } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import { sumMoney, totalsOf } from '@after-sales/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { joined } from '@/components/orders/order.utils';
 import {
   Button,
   Card,
@@ -44,7 +44,7 @@ function NoteRow({ note }: { note: CostNote }): ReactElement {
             <Text variant="mono">{formats.money(note.amount)}</Text>
           </Row>
           <Text variant="small" color="secondary">
-            {joined(
+            {dotted(
               t(`costNote.${note.kind}`),
               t(`payer.${note.payer}`),
               formats.day(note.issuedAt)
@@ -91,7 +91,7 @@ export function StatementCard({
         <Stack grow gap="none">
           <Text variant="plate">{statement.number}</Text>
           <Text variant="small" color="secondary">
-            {joined(formats.dateTime(statement.issuedAt), statement.issuedByName)}
+            {dotted(formats.dateTime(statement.issuedAt), statement.issuedByName)}
           </Text>
         </Stack>
       </Row>

@@ -1,8 +1,9 @@
 import type { OrderSummary } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DispatchButton, useAwaitsDispatch } from '@/components/orders/DispatchButton';
-import { ageOf, joined, orderHref, plateOf } from '@/components/orders/order.utils';
+import { ageOf, orderHref, plateOf } from '@/components/orders/order.utils';
 import { attentionLooks, OrderMarks } from '@/components/orders/OrderMarks';
 import { useAttention } from '@/components/orders/useAttention';
 import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
@@ -45,7 +46,7 @@ export const OrderTile = memo(function OrderTile({
           {order.description}
         </Text>
         <Text variant="caption" color="muted">
-          {joined(
+          {dotted(
             t(`orderType.${order.type}`),
             withStatus && t(`status.${order.status}`),
             order.assigneeName,

@@ -1,9 +1,10 @@
 import { customerRoutes, equipmentRoutes } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NoData } from '@/components/common/QueryState';
 import { useOrderList } from '@/components/orders/list/useOrderList';
-import { joined, orderHref, plateOf } from '@/components/orders/order.utils';
+import { orderHref, plateOf } from '@/components/orders/order.utils';
 import {
   Button,
   Card,
@@ -76,7 +77,7 @@ export function SearchResults({ q, onOpen }: { q: string; onOpen: () => void }):
         hits={orders.items.slice(0, SHOWN_ORDERS).map((order) => ({
           href: orderHref(order),
           title: order.number,
-          hint: joined(plateOf(order, t), order.customerName, order.description),
+          hint: dotted(plateOf(order, t), order.customerName, order.description),
           trailing: <StatusBadge status={order.status} />,
         }))}
       />
@@ -95,7 +96,7 @@ export function SearchResults({ q, onOpen }: { q: string; onOpen: () => void }):
         hits={machines.items.map(({ id, serialNo, model, customerName }) => ({
           href: `/equipment/${id}`,
           title: serialNo,
-          hint: joined(model, customerName),
+          hint: dotted(model, customerName),
         }))}
       />
       <Hits
@@ -104,7 +105,7 @@ export function SearchResults({ q, onOpen }: { q: string; onOpen: () => void }):
         hits={customers.items.map(({ id, name, contactName, contactPhone }) => ({
           href: `/customers/${id}`,
           title: name,
-          hint: joined(contactName, contactPhone),
+          hint: dotted(contactName, contactPhone),
         }))}
       />
     </>

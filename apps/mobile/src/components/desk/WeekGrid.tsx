@@ -1,7 +1,8 @@
 import type { OrderSummary } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joined, orderHref, plateOf } from '@/components/orders/order.utils';
+import { orderHref, plateOf } from '@/components/orders/order.utils';
 import { attentionLooks } from '@/components/orders/OrderMarks';
 import { useAttention } from '@/components/orders/useAttention';
 import { Card, Row, Text, Touchable } from '@/components/ui';
@@ -19,7 +20,7 @@ function Entry({ order }: { order: OrderSummary }): ReactElement {
   return (
     <Touchable
       href={orderHref(order)}
-      aria-label={joined(order.number, plateOf(order, t), order.customerName, status, warning)}
+      aria-label={dotted(order.number, plateOf(order, t), order.customerName, status, warning)}
       style={[styles.entry, { backgroundColor: tint(tone), borderLeftColor: colors[tone] }]}
     >
       <Text variant="caption" numberOfLines={2} style={styles.customer}>

@@ -1,13 +1,8 @@
+import { dotted } from '@after-sales/locales';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  joined,
-  orderHref,
-  partiesOf,
-  plateOf,
-  type ListedOrder,
-} from '@/components/orders/order.utils';
+import { orderHref, partiesOf, plateOf, type ListedOrder } from '@/components/orders/order.utils';
 import { Icon, Row, Stack, Text, Touchable } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
@@ -38,7 +33,7 @@ export function Hero({ figures, next }: HeroProps): ReactElement {
               {t(next.checkedInAt ? 'home.currentJob' : 'home.nextJob')}
             </Text>
             <Text variant="label" numberOfLines={2}>
-              {joined(plateOf(next, t), partiesOf(next))}
+              {dotted(plateOf(next, t), partiesOf(next))}
             </Text>
           </Stack>
           <Icon name="arrow-forward" color="text" />

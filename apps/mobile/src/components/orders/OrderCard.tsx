@@ -1,3 +1,4 @@
+import { dotted } from '@after-sales/locales';
 import { isOpen } from '@after-sales/rules';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
 import { useT } from '@/hooks/useT';
-import { ageOf, joined, orderHref, partiesOf, plateOf, type ListedOrder } from './order.utils';
+import { ageOf, orderHref, partiesOf, plateOf, type ListedOrder } from './order.utils';
 import { OrderMarks } from './OrderMarks';
 import { OrderProgress } from './OrderProgress';
 
@@ -34,7 +35,7 @@ export const OrderCard = memo(function OrderCard({
   const { user } = useAccount();
   const { tone } = statusLooks[order.status];
   const open = isOpen(order.status);
-  const plan = joined(
+  const plan = dotted(
     t(`orderType.${order.type}`),
     order.assigneeId !== user.id && order.assigneeName,
     open && order.plannedDate && t('order.planned', { date: formats.date(order.plannedDate) }),

@@ -1,5 +1,5 @@
 import type { OrderSummary } from '@after-sales/contract';
-import type { Translate } from '@after-sales/locales';
+import { dotted, type Translate } from '@after-sales/locales';
 import type { Href } from 'expo-router';
 import type { LocalOrder } from '@/lib/offline/order-preview';
 
@@ -24,11 +24,7 @@ export function plateOf(order: OrderSummary, t: Translate): string {
 }
 
 export function partiesOf(order: OrderSummary): string {
-  return joined(order.model, order.customerName);
-}
-
-export function joined(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return dotted(order.model, order.customerName);
 }
 
 export function ageOf(instant: string, now: Date, t: Translate): string {

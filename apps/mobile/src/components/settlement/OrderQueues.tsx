@@ -1,10 +1,10 @@
 import { settlementRoutes, type UnsettledOrder } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import { settlementBlockers, settlesUnratedAt, sumMoney } from '@after-sales/rules';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Footer } from '@/components/common/Screen';
 import { DataList, type Column } from '@/components/lists';
-import { joined } from '@/components/orders/order.utils';
 import {
   Badge,
   Button,
@@ -61,7 +61,7 @@ function useOrderQueue(state: 'ready' | 'waiting') {
           <Text variant="mono">{formats.money(order.total)}</Text>
         </Row>
         <Text variant="small" color="secondary">
-          {joined(t(`orderType.${order.type}`), order.assigneeName, formats.day(order.completedAt))}
+          {dotted(t(`orderType.${order.type}`), order.assigneeName, formats.day(order.completedAt))}
         </Text>
         {rest}
       </Card>

@@ -1,7 +1,7 @@
 import { settlementRoutes } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { DataList } from '@/components/lists';
-import { joined } from '@/components/orders/order.utils';
 import { Card, FactRow, Row, Text } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiList';
 import { useFormats } from '@/hooks/useFormats';
@@ -28,7 +28,7 @@ export function StatementList(): ReactElement {
             <Text variant="mono">{formats.money(statement.total)}</Text>
           </Row>
           <Text variant="small" color="secondary">
-            {joined(statement.customerName, statement.orderNumber, formats.day(statement.issuedAt))}
+            {dotted(statement.customerName, statement.orderNumber, formats.day(statement.issuedAt))}
           </Text>
           <FactRow
             mono

@@ -1,3 +1,4 @@
+import { dotted } from '@after-sales/locales';
 import { warrantyOn } from '@after-sales/rules';
 import type { ReactElement } from 'react';
 import { PhoneFact } from '@/components/master-data/PhoneFact';
@@ -7,7 +8,7 @@ import { useCan } from '@/hooks/useCan';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
-import { joined, orderHref, type OrderProps } from '../order.utils';
+import { orderHref, type OrderProps } from '../order.utils';
 
 export function OrderFacts({ order }: OrderProps): ReactElement {
   const t = useT();
@@ -36,7 +37,7 @@ export function OrderFacts({ order }: OrderProps): ReactElement {
         {equipment && (
           <FactRow
             label={t('field.machine')}
-            value={joined(equipment.model, equipment.serialNo)}
+            value={dotted(equipment.model, equipment.serialNo)}
             href={can('equipment.read') ? `/equipment/${equipment.id}` : undefined}
           />
         )}

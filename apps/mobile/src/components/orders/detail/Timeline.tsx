@@ -1,5 +1,5 @@
 import type { EventKind, Order } from '@after-sales/contract';
-import { eventTitle } from '@after-sales/locales';
+import { dotted, eventTitle } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoRow } from '@/components/media';
@@ -8,7 +8,6 @@ import { colors, space, type Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
 import type { LocalEvent } from '@/lib/offline/order-preview';
-import { joined } from '../order.utils';
 
 const eventTones: Record<EventKind, Tone> = {
   created: 'warning',
@@ -51,7 +50,7 @@ function EventRow({ event, repeats, last }: EventRowProps): ReactElement {
   const t = useT();
   const formats = useFormats();
   const { plannedDate, deviceAt } = event;
-  const assignment = joined(
+  const assignment = dotted(
     event.assigneeName,
     plannedDate && t('order.planned', { date: formats.date(plannedDate) })
   );
@@ -64,7 +63,7 @@ function EventRow({ event, repeats, last }: EventRowProps): ReactElement {
       <Stack grow gap="xs" style={!last && styles.spaced}>
         <Text variant="label">{eventTitle(event, t)}</Text>
         <Text variant="caption" color="muted" selectable>
-          {joined(
+          {dotted(
             formats.dateTime(event.at),
             event.userName ?? event.contactName,
             event.contactPhone

@@ -1,3 +1,4 @@
+import { dotted } from '@after-sales/locales';
 import { visitMilliseconds, visitMinutes, visitsOf, type Visit } from '@after-sales/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,7 @@ import { tint } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useNow } from '@/hooks/useNow';
 import { useT } from '@/hooks/useT';
-import { joined, type OrderProps } from '../order.utils';
+import { type OrderProps } from '../order.utils';
 
 function Clock({ visit }: { visit: Visit }): ReactElement {
   const seconds = Math.floor(visitMilliseconds(visit, useNow(1000)) / 1000);
@@ -58,7 +59,7 @@ export function PastVisits({ order }: OrderProps): ReactElement | null {
           return (
             <Row key={visit.id}>
               <Text grow variant="small" color="secondary">
-                {joined(formats.dateTime(visit.start), visit.remote && t('order.visit.remote'))}
+                {dotted(formats.dateTime(visit.start), visit.remote && t('order.visit.remote'))}
               </Text>
               <Text variant="mono">
                 {t('order.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 })}

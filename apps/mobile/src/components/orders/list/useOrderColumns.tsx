@@ -1,9 +1,10 @@
+import { dotted } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import type { Column } from '@/components/lists';
 import { Stack, StatusBadge, Text } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
-import { joined, type ListedOrder } from '../order.utils';
+import { type ListedOrder } from '../order.utils';
 import { OrderMarks } from '../OrderMarks';
 
 function twoLines(first: string, second: string, variant: 'mono' | 'small'): ReactElement {
@@ -32,7 +33,7 @@ export function useOrderColumns(): Column<ListedOrder>[] {
     {
       title: t('field.customer'),
       flex: 2,
-      cell: (order) => twoLines(order.customerName, joined(order.serialNo, order.model), 'small'),
+      cell: (order) => twoLines(order.customerName, dotted(order.serialNo, order.model), 'small'),
     },
     { title: t('field.description'), flex: 2, minor: true, cell: (order) => order.description },
     {

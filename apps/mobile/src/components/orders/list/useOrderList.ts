@@ -7,6 +7,7 @@ import {
   urgencies,
   type OrderStatus,
 } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import { isOpen } from '@after-sales/rules';
 import { z } from 'zod';
 import type { ListSource } from '@/components/lists/DataList';
@@ -17,7 +18,7 @@ import { useMyOrders } from '@/hooks/useMyOrders';
 import { useOnline } from '@/hooks/useOnline';
 import type { LocalOrder } from '@/lib/offline/order-preview';
 import { lenient } from '../order-options';
-import { joined, type ListedOrder } from '../order.utils';
+import { type ListedOrder } from '../order.utils';
 
 /** With no status the list shows open orders. */
 export const orderFilterSchema = z.object({
@@ -45,7 +46,7 @@ function matches(order: LocalOrder, filters: OrderFilters): boolean {
   const { status, q = '' } = filters;
   const { number, serialNo, model, customerName, description, contactName, contactPhone } = order;
   const text = plain(
-    joined(number, serialNo, model, customerName, description, contactName, contactPhone)
+    dotted(number, serialNo, model, customerName, description, contactName, contactPhone)
   );
   return (
     (status ? status === 'all' || status === order.status : isOpen(order.status)) &&

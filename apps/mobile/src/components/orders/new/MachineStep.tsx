@@ -1,4 +1,5 @@
 import { equipmentRoutes, type Equipment } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { QrScanner } from '@/components/common/QrScanner';
@@ -7,7 +8,6 @@ import { Button, Columns, InlineError, Notice, Sheet } from '@/components/ui';
 import { useT } from '@/hooks/useT';
 import { api, ApiError } from '@/lib/api';
 import { customerSource } from '../order-options';
-import { joined } from '../order.utils';
 import type { Subject } from './wizard.types';
 
 export function subjectOf(machine: Equipment): Subject {
@@ -60,7 +60,7 @@ export function MachineStep({ customerId, onPick }: MachineStepProps): ReactElem
         label={t('newOrder.findHint')}
         describe={({ serialNo, model, customerName }) => ({
           title: serialNo,
-          hint: joined(model, customerName),
+          hint: dotted(model, customerName),
         })}
         onPick={(machine) => onPick(subjectOf(machine))}
       />

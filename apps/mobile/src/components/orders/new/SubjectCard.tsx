@@ -1,9 +1,10 @@
 import { openStatuses, orderRoutes } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { Button, Card, FactRow, Notice, Row, Stack, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useT } from '@/hooks/useT';
-import { joined, orderHref } from '../order.utils';
+import { orderHref } from '../order.utils';
 import type { Subject } from './wizard.types';
 
 function AlreadyOpen({ equipmentId }: { equipmentId: string }): ReactElement | null {
@@ -45,7 +46,7 @@ export function SubjectCard({
           <Stack grow gap="none">
             {machine && <Text variant="plate">{machine.serialNo}</Text>}
             <Text variant="small" color={machine ? 'secondary' : 'text'}>
-              {joined(machine?.model, customerName)}
+              {dotted(machine?.model, customerName)}
             </Text>
           </Stack>
           {onChange && (

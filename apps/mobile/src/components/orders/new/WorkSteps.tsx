@@ -1,4 +1,5 @@
 import { faultTypes, needsMachine } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import { dueDateFor } from '@after-sales/rules';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
@@ -8,7 +9,6 @@ import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
 import { typeOptions } from '../order-options';
-import { joined } from '../order.utils';
 import { RequestFields } from '../RequestFields';
 import type { NewOrderForm } from './wizard.types';
 
@@ -62,7 +62,7 @@ export function ReviewStep({ form }: { form: NewOrderForm }): ReactElement {
       />
       <FactRow
         label={t('field.contactName')}
-        value={joined(contactName, contactPhone) || t('newOrder.usualContact')}
+        value={dotted(contactName, contactPhone) || t('newOrder.usualContact')}
       />
     </Card>
   );

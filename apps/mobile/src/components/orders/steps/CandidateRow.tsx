@@ -1,11 +1,11 @@
 import type { orderRoutes, RouteReply } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
 import { colors, radii, space, tint } from '@/constants/theme';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
-import { joined } from '../order.utils';
 
 export type Candidate = RouteReply<typeof orderRoutes.candidates>['items'][number];
 
@@ -49,7 +49,7 @@ export function CandidateRow({
           {complainedAbout && <Badge tone="warning" label={t('dispatch.complained')} />}
         </Row>
         <Text variant="small" color="secondary">
-          {joined(
+          {dotted(
             t('dispatch.open', { count: candidate.openOrders }),
             plannedThatDay ? t('dispatch.busy', { count: plannedThatDay }) : t('dispatch.free')
           )}

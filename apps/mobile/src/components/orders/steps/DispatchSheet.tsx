@@ -1,4 +1,5 @@
 import { eventInputSchemas, orderRoutes, type OrderSummary } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import { plusDays } from '@after-sales/rules';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -23,7 +24,7 @@ import { useOrderStep } from '@/hooks/useOrderStep';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
 import { onKeys } from '@/lib/keys';
-import { joined, plateOf } from '../order.utils';
+import { plateOf } from '../order.utils';
 import { CandidateRow } from './CandidateRow';
 
 const dateSchema = eventInputSchemas.dispatched.pick({ plannedDate: true });
@@ -90,7 +91,7 @@ export function DispatchSheet({ order, day, onClose }: DispatchSheetProps): Reac
     <Sheet
       tall
       title={t('dispatch.title', { number: order.number })}
-      subtitle={joined(plateOf(order, t), order.customerName)}
+      subtitle={dotted(plateOf(order, t), order.customerName)}
       onClose={onClose}
       footer={
         engineer && (

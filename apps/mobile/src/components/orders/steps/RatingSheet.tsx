@@ -1,4 +1,5 @@
 import { ratingInputSchema, ratingItems, type OrderSummary } from '@after-sales/contract';
+import { dotted } from '@after-sales/locales';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormSheet, TextField } from '@/components/forms';
@@ -6,7 +7,6 @@ import { toast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useOrderStep } from '@/hooks/useOrderStep';
 import { useT } from '@/hooks/useT';
-import { joined } from '../order.utils';
 import { StarInput } from '../Stars';
 
 interface RatingSheetProps {
@@ -30,7 +30,7 @@ export function RatingSheet({ order, onClose }: RatingSheetProps): ReactElement 
     <FormSheet
       form={form}
       title={t('order.do.rate')}
-      subtitle={joined(order.number, order.assigneeName)}
+      subtitle={dotted(order.number, order.assigneeName)}
       submitLabel={t('order.rate.send')}
       onClose={onClose}
     >
