@@ -5,7 +5,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', 'apps/mobile/src/testing/**', 'e2e/**'];
-const scripts = ['**/*.{js,cjs,mjs}', '**/*.config.ts', 'scripts/**'];
+const scripts = ['**/*.{js,cjs,mjs,mts}', '**/*.config.ts', 'scripts/**'];
 
 const forbid = (files, ...patterns) => ({
   files,

@@ -575,6 +575,7 @@ CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") W
 CREATE INDEX "order_events_by_order" ON "order_events" USING btree ("work_order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_orders_number" ON "work_orders" USING btree ("org_id","number" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "work_orders_by_age" ON "work_orders" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "work_orders_by_due_date" ON "work_orders" USING btree ("org_id",coalesce(due_date, 'infinity'),"id");--> statement-breakpoint
 CREATE INDEX "work_orders_by_status" ON "work_orders" USING btree ("org_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_orders_by_machine" ON "work_orders" USING btree ("equipment_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_orders_by_customer" ON "work_orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
@@ -583,7 +584,7 @@ CREATE INDEX "work_orders_open" ON "work_orders" USING btree ("org_id","created_
 CREATE INDEX "work_orders_unsettled" ON "work_orders" USING btree ("org_id","completed_at","id") WHERE "work_orders"."status" in ('completed', 'rated');--> statement-breakpoint
 CREATE INDEX "work_orders_by_planned_date" ON "work_orders" USING btree ("org_id","planned_date") WHERE "work_orders"."planned_date" is not null;--> statement-breakpoint
 CREATE INDEX "work_orders_follow_ups" ON "work_orders" USING btree ("follow_up_of_id") WHERE "work_orders"."follow_up_of_id" is not null;--> statement-breakpoint
-CREATE INDEX "work_orders_search" ON "work_orders" USING gin ("search");--> statement-breakpoint
+CREATE INDEX "work_orders_search" ON "work_orders" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "part_categories_name_taken" ON "part_categories" USING btree (coalesce("parent_id", "org_id"),lower("name"));--> statement-breakpoint
 CREATE INDEX "part_categories_by_parent" ON "part_categories" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "part_requests_by_age" ON "part_requests" USING btree ("org_id","at","id");--> statement-breakpoint

@@ -20,7 +20,13 @@ export interface Notice {
   exceptUserId?: string | null;
 }
 
-const findRecipients = prepared((db) =>
+const audienceParts = {
+  userIds: sql`${users.id} = any(${sql.placeholder('userIds')})`,
+  roles: sql`${users.role} = any(${sql.placeholder('roles')})`,
+  customerId: eq(users.customerId, sql.placeholder('customerId')),
+};
+
+const findRecipients = prepared((db, parts: (keyof typeof audienceParts)[]) =>
   db
     .select({
       id: users.id,
@@ -34,12 +40,17 @@ const findRecipients = prepared((db) =>
         eq(users.orgId, sql.placeholder('orgId')),
         users.active,
         sql`not ${sql.placeholder('topic')} = any(${users.mutedTopics})`,
-        or(
-          sql`${users.id} = any(${sql.placeholder('userIds')})`,
-          sql`${users.role} = any(${sql.placeholder('roles')})`,
-          eq(users.customerId, sql.placeholder('customerId'))
-        )
+        or(...parts.map((part) => audienceParts[part]))
       )
+    )
+);
+
+// One statement for any number of recipients, so that it can be prepared.
+const insertNotices = prepared((db) =>
+  db
+    .insert(notifications)
+    .select(
+      sql`select * from json_populate_recordset(null::${notifications}, ${sql.placeholder('rows')})`
     )
 );
 
@@ -48,9 +59,11 @@ const findRecipients = prepared((db) =>
  * once that commits it is streamed to their running apps and, with SMTP, e-mailed.
  */
 export async function sendNotice(ctx: Context, audience: Audience, notice: Notice): Promise<void> {
-  const { orgId, userIds = [], roles = [], customerId = null } = audience;
+  const { orgId } = audience;
+  const parts = (['userIds', 'roles', 'customerId'] as const).filter((part) => audience[part]);
+  if (parts.length === 0) return;
   const { topic, workOrderId = null, partId = null } = notice;
-  const recipients = await findRecipients(ctx.db, { orgId, topic, userIds, roles, customerId });
+  const recipients = await findRecipients(ctx.db, { ...audience, topic }, parts);
   const at = ctx.now().toISOString();
   const deliveries = recipients
     .filter(({ id }) => id !== notice.exceptUserId)
@@ -62,9 +75,13 @@ export async function sendNotice(ctx: Context, audience: Audience, notice: Notic
     });
   if (deliveries.length === 0) return;
 
-  await ctx.db
-    .insert(notifications)
-    .values(deliveries.map(({ user, row }) => ({ ...row, userId: user.id })));
+  const rows = deliveries.map(({ user, row }) => ({
+    ...row,
+    user_id: user.id,
+    work_order_id: workOrderId,
+    part_id: partId,
+  }));
+  await insertNotices(ctx.db, { rows: JSON.stringify(rows) });
   const link = `${ctx.publicUrl()}/app/${workOrderId ? `orders/${workOrderId}` : 'notifications'}`;
   for (const { user, row } of deliveries) {
     ctx.live.publish({ orgId, userIds: [user.id] }, { type: 'notice', notice: row });

@@ -9,17 +9,18 @@ import {
   type RouteReply,
 } from '@after-sales/contract';
 import { calendarDateAt } from '@after-sales/rules';
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import type { Db } from '../../core/database/database';
 import { readCursor, sortedBy, toPage } from '../../core/database/keyset';
 import { prepared } from '../../core/database/prepared';
+import { SEARCH_WINDOW, searchPage } from '../../core/database/search-page';
 import { customers } from '../customers/tables';
 import { equipment } from '../equipment/tables';
 import { users } from '../users/tables';
 import { matchingOrders } from './search';
 import { summaryColumns } from './summary';
-import { OPEN_STATUSES, workOrders } from './tables';
+import { DUE_DATE_ORDER, OPEN_STATUSES, workOrders } from './tables';
 import { viewerPlaceholders, viewerValues, visibleOrders } from './visibility';
 
 type ListQuery = RouteQuery<typeof orderRoutes.list>;
@@ -62,26 +63,35 @@ interface Shape extends Scope {
   statuses: OrderStatus[] | undefined;
   sort: ListQuery['sort'];
   continues: boolean;
+  /** A constant, or the server would plan each call anew. One of a few sizes, at least the page's. */
+  rows: number;
+}
+
+const sorts = { createdAt: workOrders.createdAt, dueDate: DUE_DATE_ORDER };
+const unindexedSorts = {
+  createdAt: sql`${workOrders.createdAt} + interval '0'`,
+  dueDate: sql`${DUE_DATE_ORDER} + 0`,
+};
+
+function partsOf(shape: Shape, by: Record<keyof typeof sorts, SQLWrapper>) {
+  const position = shape.continues ? ([value('afterKey'), value('afterId')] as const) : undefined;
+  const { key, order, after } = sortedBy(shape.sort, workOrders.id, by, position);
+  // Statuses are spelled out, so that the planner sees how rare they are.
+  const statuses = shape.statuses && sql`${workOrders.status} in ${shape.statuses}`.inlineParams();
+  return { key, order, where: and(conditionOf(shape), statuses, after) };
 }
 
 function selectPage(db: Db, shape: Shape, matching?: SQL) {
-  const page = sortedBy(
-    shape.sort,
-    workOrders.id,
-    { createdAt: workOrders.createdAt, dueDate: sql`coalesce(${workOrders.dueDate}, 'infinity')` },
-    shape.continues ? [value('afterKey'), value('afterId')] : undefined
-  );
-  // Statuses are spelled out, so that the planner sees how rare they are.
-  const statuses = shape.statuses && sql`${workOrders.status} in ${shape.statuses}`.inlineParams();
+  const { key, order, where } = partsOf(shape, matching ? unindexedSorts : sorts);
   return db
-    .select({ ...summaryColumns, ...page.key })
+    .select({ ...summaryColumns, ...key })
     .from(workOrders)
     .innerJoin(customers, eq(customers.id, workOrders.customerId))
     .leftJoin(equipment, eq(equipment.id, workOrders.equipmentId))
     .leftJoin(users, eq(users.id, workOrders.assigneeId))
-    .where(and(conditionOf(shape), statuses, matching, page.after))
-    .orderBy(...page.order)
-    .limit(value('limit'));
+    .where(and(where, matching))
+    .orderBy(...order)
+    .limit(shape.rows);
 }
 
 const preparedPage = prepared((db, shape: Shape) => selectPage(db, shape));
@@ -97,14 +107,23 @@ export async function listOrders(
     statuses: query.status?.toSorted(),
     sort: query.sort,
     continues: afterId !== undefined,
+    rows: Math.ceil(query.limit / 25) * 25 + 1,
   };
-  const values = { ...query, ...viewerValues(actor), afterKey, afterId, limit: query.limit + 1 };
-  const rows = query.q
-    ? await selectPage(ctx.db, shape, await matchingOrders(ctx, actor.orgId, query.q)).execute(
-        values
-      )
-    : await preparedPage(ctx.db, values, shape);
-  return toPage(rows, query.limit);
+  const values = { ...query, ...viewerValues(actor), afterKey, afterId };
+  if (!query.q) return toPage(await preparedPage(ctx.db, values, shape), query.limit);
+
+  const { matching, isNarrow } = await matchingOrders(ctx, actor.orgId, query.q);
+  const pageOf = async (condition: SQL | undefined) =>
+    toPage(await selectPage(ctx.db, shape, condition).execute(values), query.limit);
+  if (isNarrow) return pageOf(matching);
+  const { where, order } = partsOf(shape, sorts);
+  const window = ctx.db
+    .select({ id: workOrders.id, matches: sql`${matching}`.as('matches') })
+    .from(workOrders)
+    .where(where)
+    .orderBy(...order)
+    .limit(SEARCH_WINDOW);
+  return searchPage({ id: workOrders.id, matching, window, limit: query.limit, pageOf });
 }
 
 const countByStatus = prepared((db, scope: Scope) =>

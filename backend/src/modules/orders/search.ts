@@ -12,14 +12,21 @@ const FEW = 100;
 export const orderNumberIn = (typed: string): string | undefined =>
   /^WO-\d[\d-]*$/.exec(typed.normalize('NFKC').toUpperCase())?.[0];
 
-/** Orders whose number, own text, machine or customer matches what was typed. */
+/**
+ * Orders whose number, own text, machine or customer matches what was typed.
+ * A narrow search, for a month's numbers or one machine's code, matches few.
+ */
 export async function matchingOrders(
   ctx: Context,
   orgId: string,
   typed: string
-): Promise<SQL | undefined> {
+): Promise<{ matching: SQL | undefined; isNarrow: boolean }> {
   const number = orderNumberIn(typed);
-  if (number) return sql`${workOrders.number} like ${`${number}%`}`;
+  if (number)
+    return {
+      matching: sql`${workOrders.number} like ${`${number}%`}`,
+      isNarrow: number.length >= 'WO-YYYYMM'.length,
+    };
 
   const idsIn = (table: typeof equipment | typeof customers): SQL =>
     sql`select ${table.id} from ${table}
@@ -32,10 +39,11 @@ export async function matchingOrders(
     [workOrders.equipmentId, equipment, named?.machines ?? []],
     [workOrders.customerId, customers, named?.customers ?? []],
   ] as const;
-  return or(
+  const matching = or(
     hasWords(workOrders.search, typed),
     ...parties.map(([column, table, ids]) =>
       ids.length > FEW ? sql`${column} in (${idsIn(table)})` : inArray(column, ids)
     )
   );
+  return { matching, isNarrow: named?.machines.length === 1 && /\d{4}/.test(typed) };
 }

@@ -1,8 +1,9 @@
 import type { EventInput } from '@after-sales/contract';
 import { changesOfStep, decideStep, stepTime } from '@after-sales/rules';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { ownedRow } from '../../core/database/owned-rows';
+import { prepared } from '../../core/database/prepared';
 import { invalidField, Refusal } from '../../core/errors';
 import { costLines } from '../costs/tables';
 import { faultEntries } from '../fault-entries/tables';
@@ -58,18 +59,28 @@ function detailsOf(step: EventInput, order: OrderRow): Partial<EventRow> {
   }
 }
 
+const findEngineer = prepared((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        eq(users.id, sql.placeholder('id')),
+        eq(users.orgId, sql.placeholder('orgId')),
+        sql`${users.role} = 'engineer'`,
+        users.active
+      )
+    )
+);
+
 async function checkReferences(
   ctx: Context,
   actor: OrderActor,
   step: EventInput
 ): Promise<EventInput> {
   if (step.kind === 'dispatched') {
-    const engineer = and(
-      ownedRow(users, actor, step.assigneeId),
-      eq(users.role, 'engineer'),
-      users.active
-    );
-    if ((await ctx.db.$count(users, engineer)) === 0) {
+    const engineers = await findEngineer(ctx.db, { id: step.assigneeId, orgId: actor.orgId });
+    if (engineers.length === 0) {
       throw invalidField('assigneeId', 'validation.activeEngineer');
     }
   }

@@ -36,6 +36,9 @@ import { users } from '../users/tables';
 export const OPEN_STATUSES = sql.raw(`('${openStatuses.join("', '")}')`);
 export const UNSETTLED_STATUSES = sql.raw(`('completed', 'rated')`);
 
+/** Orders with no due date sort last. */
+export const DUE_DATE_ORDER = sql`coalesce(due_date, 'infinity')`;
+
 export const workOrders = pgTable(
   'work_orders',
   {
@@ -80,6 +83,7 @@ export const workOrders = pgTable(
   (table) => [
     uniqueIndex('work_orders_number').on(table.orgId, sql`${table.number} text_pattern_ops`),
     index('work_orders_by_age').on(table.orgId, table.createdAt, table.id),
+    index('work_orders_by_due_date').on(table.orgId, DUE_DATE_ORDER, table.id),
     index('work_orders_by_status').on(table.orgId, table.status, table.createdAt, table.id),
     index('work_orders_by_machine').on(table.equipmentId, table.createdAt, table.id),
     index('work_orders_by_customer').on(table.customerId, table.createdAt, table.id),
@@ -96,7 +100,7 @@ export const workOrders = pgTable(
     index('work_orders_follow_ups')
       .on(table.followUpOfId)
       .where(sql`${table.followUpOfId} is not null`),
-    index('work_orders_search').using('gin', table.search),
+    index('work_orders_search').using('gin', table.search).with({ gin_pending_list_limit: 256 }),
   ]
 );
 

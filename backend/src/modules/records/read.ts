@@ -11,6 +11,7 @@ import { and, eq, gte, inArray, like, lt, or, sql, type SQL, type SQLWrapper } f
 import type { Actor, Context } from '../../core/context';
 import { filterBy, hasWords } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
+import { SEARCH_WINDOW, searchPage } from '../../core/database/search-page';
 import { found } from '../../core/errors';
 import { orderNumberIn, type OrderActor } from '../orders/service';
 import { workOrders } from '../orders/tables';
@@ -45,9 +46,6 @@ export function visibleRecords({ role, id, orgId, customerId }: OrderActor): SQL
       : undefined
   );
 }
-
-/** How many records a search reads in date order before it turns to the word index. */
-const SEARCH_WINDOW = 2000;
 
 type ListQuery = RouteQuery<typeof recordRoutes.list>;
 
@@ -99,9 +97,6 @@ export async function listRecords(
   };
   if (!query.q) return pageBy(records.completedAt);
 
-  // The planner cannot tell how rare the start of a word is, and would read the whole archive in
-  // date order for one that is. So a common word is found in the next records, and any other
-  // through its index, by sorting on an expression that no index has.
   const number = orderNumberIn(query.q);
   const matching = number ? like(records.number, `${number}%`) : hasWords(records.search, query.q);
   const next = keyset(query, records.id, { completedAt: records.completedAt });
@@ -111,10 +106,8 @@ export async function listRecords(
     .where(and(filters, next.after))
     .orderBy(...next.order)
     .limit(SEARCH_WINDOW);
-  const nearby = sql`array(select id from ${window} upcoming where matches limit ${next.limit})`;
-  const unindexedDate = sql`${records.completedAt} + interval '0'`;
-  const page = await pageBy(unindexedDate, sql`${records.id} = any(${nearby})`);
-  return page.nextCursor ? page : pageBy(unindexedDate, matching);
+  const pageOf = (condition?: SQL) => pageBy(sql`${records.completedAt} + interval '0'`, condition);
+  return searchPage({ id: records.id, matching, window, limit: query.limit, pageOf });
 }
 
 /** The copy that was asked for, unless the reader may only have the customer's. */
