@@ -340,6 +340,9 @@ textarea {
   padding-top: 8px;
   font-size: 28px;
 }
+div.photo {
+  font-size: 12px;
+}
 .photo img {
   display: block;
   overflow: hidden;

@@ -51,7 +51,7 @@ function addPhoto(file: File): void {
   const remove = slot.appendChild(document.createElement('button'));
   const photo = new Promise<Blob>((resolve) => {
     image.onerror = () => {
-      image.alt = file.name;
+      image.replaceWith(file.name);
       resolve(file);
     };
     image.onload = () => {

@@ -4,7 +4,12 @@ import { fitPhoto, type Jpeg } from './photo-size';
 
 // expo-image-manipulator resamples in JavaScript on the web, which freezes the page for seconds.
 export async function compressPhoto(picked: PickedFile): Promise<Jpeg> {
-  const image = await createImageBitmap(await blobOf(picked));
+  const file = await blobOf(picked);
+  const image = await createImageBitmap(file).catch((error: unknown) => {
+    if (!/\.hei[cf]$/i.test(picked.uri)) throw error;
+  });
+  // Only Safari decodes HEIC. Elsewhere it is sent as it is, and the server makes the JPEG.
+  if (!image) return new Uint8Array(await file.arrayBuffer());
   return fitPhoto(image, async ({ width, height }, quality) => {
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const context = canvas.getContext('2d');
