@@ -94,6 +94,7 @@ export const syncMessages = {
   'sync.lastSync': ['Last sync', '上次同步'],
   'sync.ordersKept': ['Orders kept', '已缓存工单'],
   'sync.refused': ['Not applied', '未生效'],
+  'sync.andMore': ['And {{count}} more', '另有 {{count}} 项'],
   'sync.waiting': ['Waiting to be sent', '等待发送'],
   'sync.held': ['Held back', '已暂停'],
   'sync.kept': ['Your text and photos are kept on this device.', '您的文字和照片已保存在本设备。'],

@@ -1,10 +1,13 @@
 import { Fragment, type ReactElement } from 'react';
-import { Card, Divider, EmptyState, SectionHeading, Skeleton } from '@/components/ui';
+import { Card, Divider, EmptyState, SectionHeading, Skeleton, Text } from '@/components/ui';
 import { useLocalData, useLocalDataRead } from '@/hooks/useLocalData';
 import { useQueue } from '@/hooks/useQueue';
 import { useT } from '@/hooks/useT';
 import { RefusedSteps } from './RefusedSteps';
 import { StepRow } from './StepRow';
+
+/** The list is drawn again after each step that is sent, so a long one would slow the sending. */
+const SHOWN_STEPS = 20;
 
 /** Refused steps by order, then the waiting ones in the order in which they will be sent. */
 export function QueueList(): ReactElement {
@@ -27,13 +30,18 @@ export function QueueList(): ReactElement {
         <>
           <SectionHeading title={t('sync.waiting')} />
           <Card edge="warning" role="group" aria-label={t('sync.waiting')}>
-            {waiting.map((step, index) => (
+            {waiting.slice(0, SHOWN_STEPS).map((step, index) => (
               <Fragment key={step.id}>
                 {index > 0 && <Divider />}
                 <StepRow step={step} detail={orders.get(step.workOrderId ?? '')?.number} />
               </Fragment>
             ))}
           </Card>
+          {waiting.length > SHOWN_STEPS && (
+            <Text color="secondary">
+              {t('sync.andMore', { count: waiting.length - SHOWN_STEPS })}
+            </Text>
+          )}
         </>
       )}
     </>

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, tint, type ColorName, type Tone } from '@/constants/theme';
+import { Glyph } from './Glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,7 +15,7 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'secondary' }: IconProps): ReactElement {
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={colors[color]} />
+      <Glyph name={name} size={size} color={colors[color]} />
     </View>
   );
 }
