@@ -8,6 +8,7 @@ export default defineConfig({
     include: ['{packages/*,backend,apps/mobile}/src/**/*.test.ts'],
     exclude: process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts'],
     globalSetup: 'backend/src/testing/global-setup.ts',
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

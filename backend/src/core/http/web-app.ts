@@ -6,10 +6,8 @@ import { Refusal } from '../errors';
 /** Serves the exported Expo app under /app/. */
 export async function serveWebApp(server: FastifyInstance): Promise<void> {
   await server.register(fastifyStatic, {
-    root: webAppDir,
     serve: false,
     preCompressed: true,
-    logLevel: 'error',
   });
   const hidden = { schema: { hide: true } };
   for (const path of ['/', '/app']) server.get(path, hidden, (_, reply) => reply.redirect('/app/'));
@@ -19,7 +17,7 @@ export async function serveWebApp(server: FastifyInstance): Promise<void> {
     const isScreen = !/\.\w+$/.test(path);
     const nameHoldsHash = /[0-9a-f]{32}/.test(path);
     return isScreen
-      ? reply.sendFile('index.html')
-      : reply.sendFile(path, nameHoldsHash ? { maxAge: '1y', immutable: true } : {});
+      ? reply.sendFile('index.html', webAppDir)
+      : reply.sendFile(path, webAppDir, nameHoldsHash ? { maxAge: '1y', immutable: true } : {});
   });
 }
