@@ -42,6 +42,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
 });
 jest.mock('react-native-passkeys', () => ({ isSupported: () => false }));
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler() {},

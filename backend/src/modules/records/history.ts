@@ -20,7 +20,14 @@ import {
 import { and, count, eq, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { Refusal } from '../../core/errors';
-import { letterheadOf, section, tableOf, type Block, type PrintDocument } from '../../core/pdf';
+import {
+  letterheadOf,
+  section,
+  tableOf,
+  type Block,
+  type Cell,
+  type PrintDocument,
+} from '../../core/pdf';
 import { getMachine } from '../equipment/service';
 import { getOrganisation } from '../organisation/service';
 import { machineFactsOf } from '../tasks/service';
@@ -70,7 +77,7 @@ function accuracyBlocks({ accuracy }: MachineFacts, { t, formats, language }: Wo
       { title: t('task.column.result'), width: 2, align: 'right' },
     ],
     accuracy.flatMap(({ label, unit, points }) =>
-      points.map(({ at, value, passed, ...limits }, index) => [
+      points.map(({ at, value, passed, ...limits }, index): Cell[] => [
         index === 0 ? labelIn(label, language) : '',
         formats.day(at),
         limitsText({ ...limits, unit }),
