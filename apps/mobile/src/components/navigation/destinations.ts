@@ -20,6 +20,8 @@ const rows: Row[] = [
   ['/', 'nav.home', 'home-outline', 'account.use', 'service'],
   ['/orders', 'nav.orders', 'clipboard-outline', 'order.read', 'service'],
   ['/orders/new', 'nav.newOrder', 'add', 'order.manage'],
+  ['/orders/*/report', 'nav.orders', 'clipboard-outline', 'checklist.read'],
+  ['/orders/*/complete', 'nav.orders', 'clipboard-outline', 'checklist.read'],
   ['/board', 'nav.board', 'albums-outline', 'order.manage', 'service'],
   ['/agenda', 'nav.agenda', 'calendar-outline', 'order.manage', 'service'],
   ['/alerts', 'nav.alerts', 'alarm-outline', 'alert.manage', 'service'],
@@ -73,5 +75,6 @@ export function isWithin(pathname: string, href: string): boolean {
 }
 
 export function mayOpen(role: Role, pathname: string): boolean {
-  return destinations.every(({ href, action }) => !isWithin(pathname, href) || can(role, action));
+  const path = pathname.replace(/^\/orders\/[^/]+\//, '/orders/*/');
+  return destinations.every(({ href, action }) => !isWithin(path, href) || can(role, action));
 }
