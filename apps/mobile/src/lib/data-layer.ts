@@ -34,7 +34,8 @@ function catchUp(): void {
 async function refreshEverything(): Promise<void> {
   const { workspace } = useWorkspaceStore.getState();
   // A draining queue causes most changes itself, and refreshes once it is done.
-  if (workspace && !workspace.sender.status.getState().sending) void workspace.refresh();
+  if (workspace?.sender.status.getState().sending) return;
+  void workspace?.refresh();
   await refreshQueries();
 }
 
@@ -61,7 +62,7 @@ export function startDataLayer(): () => void {
     onReconnect(catchUpOnScreen),
     useWorkspaceStore.subscribe(({ workspace }, before) => {
       if (!workspace || workspace === before.workspace) return;
-      followQueue(workspace, () => void workspace.refresh());
+      followQueue(workspace, () => void refreshEverything());
       void syncNow();
     }),
     useSessionStore.subscribe(({ session }, { session: previous, expired }) => {
