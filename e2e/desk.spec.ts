@@ -74,3 +74,22 @@ test('filters survive a reload, and Ctrl+K finds an order by phone number', asyn
   await page.goto('/app/search');
   await expect(page.getByRole('button', { name: '139 5555 7777', exact: true })).toBeVisible();
 });
+
+test('behind a backlog, the latest order and the most overdue one are both in view', async ({
+  company,
+  open,
+}) => {
+  const overdue = await company.addOrder('new', { dueDate: '2020-01-01' });
+  const backlog = { dueDate: '2020-02-01', equipmentId: overdue.equipmentId };
+  for (let count = 0; count < 22; count++) await company.addOrder('new', backlog);
+  const page = await open(company.dispatcher, '/app/board', desk);
+  await expect(page.getByText(overdue.number)).toBeVisible();
+  const fresh = await company.addOrder('new', { dueDate: '2090-01-01' });
+  await expect(page.getByText(fresh.number)).toBeInViewport();
+  await expect(page.getByText(overdue.number)).toBeInViewport();
+
+  await page.goto('/app/');
+  const queue = page.getByRole('group', { name: 'Unassigned' }).getByRole('link');
+  await expect(queue.first()).toContainText(fresh.number);
+  await expect(queue.nth(2)).toContainText(overdue.number);
+});

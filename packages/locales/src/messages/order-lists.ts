@@ -72,9 +72,13 @@ export const orderListMessages = {
 
   'board.title': ['Board', '看板'],
   'board.hint': [
-    'Press D to dispatch the first new order, ↑ ↓ to choose, Enter to send.',
+    'Press D to dispatch the top new order, ↑ ↓ to choose, Enter to send.',
     '按 D 派发第一张新工单，↑ ↓ 选择工程师，回车确认。',
   ],
+  'board.justIn': ['Just in', '最新工单'],
+  'board.moreFresh': ['More just in', '更多最新工单'],
+  'board.fewerFresh': ['Show fewer', '收起'],
+  'board.soonestDue': ['Soonest due', '最早到期'],
   'board.empty': ['No orders', '暂无工单'],
 
   'agenda.title': ['Agenda', '日程'],

@@ -14,13 +14,13 @@ import { useShortcut } from '@/hooks/useShortcut';
 import { useT } from '@/hooks/useT';
 import { refreshQueries } from '@/lib/query-client';
 import { TileList } from './TileList';
-import { useOrdersIn } from './useOrdersIn';
+import { useFreshOrders, useOrdersIn } from './useOrdersIn';
 
 function DeskBoard(): ReactElement {
   const t = useT();
   const counts = useApiQuery(orderRoutes.counts).data?.byStatus;
   const dispatch = useDispatch();
-  const [first] = useOrdersIn('new').items;
+  const [first] = [...useFreshOrders(), ...useOrdersIn('new').items];
   useShortcut(
     'd',
     useCallback(() => first && dispatch(first), [first, dispatch])

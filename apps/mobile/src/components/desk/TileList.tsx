@@ -1,36 +1,57 @@
-import type { OrderStatus } from '@after-sales/contract';
-import type { ReactElement, ReactNode } from 'react';
-import { NoData } from '@/components/common/QueryState';
-import { Button } from '@/components/ui';
+import type { OrderStatus, OrderSummary } from '@after-sales/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { PagedRows } from '@/components/common/PagedRows';
+import { Button, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { OrderTile } from './OrderTile';
-import { useOrdersIn } from './useOrdersIn';
+import { useFreshOrders, useOrdersIn } from './useOrdersIn';
+
+/** Few enough to leave the most overdue order in view below them. */
+const PINNED = 2;
 
 interface TileListProps {
   status: OrderStatus;
   limit?: number;
-  empty: ReactNode;
+  empty: ReactElement;
 }
 
+const tileOf = (order: OrderSummary): ReactElement => <OrderTile key={order.id} order={order} />;
+
+function Caption({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="monoLabel" heading={3} style={styles.caption}>
+      {text}
+    </Text>
+  );
+}
+
+/** Soonest due first. The latest new orders stand above, or a backlog would bury them. */
 export function TileList({ status, limit, empty }: TileListProps): ReactElement {
   const t = useT();
   const list = useOrdersIn(status, limit);
-  if (!list.data) return <NoData query={list} rows={2} />;
+  const fresh = useFreshOrders(status === 'new');
+  const [expanded, setExpanded] = useState(false);
+  const pinned = expanded ? fresh : fresh.slice(0, PINNED);
+  const items = list.items.filter((order) => !pinned.some(({ id }) => id === order.id));
+  const hasPinned = pinned.length > 0;
   return (
     <>
-      {list.items.length === 0 && empty}
-      {list.items.map((order) => (
-        <OrderTile key={order.id} order={order} />
-      ))}
-      {list.hasNextPage && (
+      {hasPinned && <Caption text={t('board.justIn')} />}
+      {pinned.map(tileOf)}
+      {fresh.length > PINNED && (
         <Button
           compact
           variant="ghost"
-          label={t('common.loadMore')}
-          loading={list.isFetchingNextPage}
-          onPress={() => void list.fetchNextPage()}
+          label={t(expanded ? 'board.fewerFresh' : 'board.moreFresh')}
+          onPress={() => setExpanded(!expanded)}
         />
       )}
+      {hasPinned && items.length > 0 && <Caption text={t('board.soonestDue')} />}
+      <PagedRows list={{ ...list, items }} empty={hasPinned ? null : empty} row={tileOf} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ caption: { paddingHorizontal: space.sm } });

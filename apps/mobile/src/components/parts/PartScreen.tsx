@@ -8,7 +8,7 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useCan } from '@/hooks/useCan';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
-import { PagedRows } from './PagedRows';
+import { PagedRows } from '@/components/common/PagedRows';
 import { StockBadge } from './PartCard';
 import { PartFormSheet } from './PartFormSheet';
 import { RequestCard } from './RequestCard';

@@ -4,7 +4,7 @@ import { Card, Row, SectionHeading, Stack, Text } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiList';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
-import { PagedRows } from './PagedRows';
+import { PagedRows } from '@/components/common/PagedRows';
 
 function MoveCard({ move }: { move: StockMove }): ReactElement {
   const t = useT();

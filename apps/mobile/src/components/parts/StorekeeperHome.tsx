@@ -6,7 +6,7 @@ import { useApiList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
-import { PagedRows } from './PagedRows';
+import { PagedRows } from '@/components/common/PagedRows';
 import { PartCard } from './PartCard';
 import { RequestCard } from './RequestCard';
 import { OPEN_REQUESTS } from './requests.utils';

@@ -12,7 +12,7 @@ interface PagedRowsProps<Item> {
     isFetchNextPageError: boolean;
     fetchNextPage: () => Promise<unknown>;
   };
-  empty: string;
+  empty: string | ReactElement | null;
   row: (item: Item) => ReactElement;
 }
 
@@ -22,11 +22,14 @@ export function PagedRows<Item>({ list, empty, row }: PagedRowsProps<Item>): Rea
   if (list.data === undefined) return <NoData rows={2} query={list} />;
   return (
     <>
-      {list.items.length === 0 && (
-        <Text variant="small" color="secondary">
-          {empty}
-        </Text>
-      )}
+      {list.items.length === 0 &&
+        (typeof empty === 'string' ? (
+          <Text variant="small" color="secondary">
+            {empty}
+          </Text>
+        ) : (
+          empty
+        ))}
       {list.items.map(row)}
       {list.isFetchNextPageError && <InlineError error={list.error} />}
       {list.hasNextPage && (
