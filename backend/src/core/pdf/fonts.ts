@@ -9,6 +9,8 @@ const FILES = {
   chineseBold: 'noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf',
 };
 
+const MISSING = '\ufffd';
+
 // Reading a font's tables costs more than drawing a document, so the worker keeps them.
 const opened = new Map<string, Font>();
 
@@ -36,7 +38,7 @@ export function runsOf(text: string, bold = false): Run[] {
     if (!latin.hasGlyphForCodePoint(codePoint)) {
       const chinese = open(bold ? 'chineseBold' : 'chinese');
       const isChinese = chinese.hasGlyphForCodePoint(codePoint);
-      run = isChinese ? { font: chinese, text: character } : { font: latin, text: '\ufffd' };
+      run = isChinese ? { font: chinese, text: character } : { font: latin, text: MISSING };
     }
     const last = runs.at(-1);
     if (last?.font === run.font) last.text += run.text;
@@ -44,3 +46,6 @@ export function runsOf(text: string, bold = false): Run[] {
   }
   return runs;
 }
+
+export const canPrint = (text: string): boolean =>
+  runsOf(text).every((run) => !run.text.includes(MISSING));

@@ -1,4 +1,5 @@
 import { LineBreaker } from 'linebreak';
+import { spellEmoji } from './emoji';
 import { runsOf } from './fonts';
 
 export interface TextStyle {
@@ -27,7 +28,7 @@ function widthOf(pdf: Pdf, { text, style }: Line): number {
 /** Breaks text into lines that fit a width, inside a word only if the word alone is too long. */
 export function wrap(pdf: Pdf, text: string, style: TextStyle, width: number): Line[] {
   const measure = (piece: string): number => widthOf(pdf, { text: piece, style });
-  const printable = text
+  const printable = spellEmoji(text)
     .replace(/\t/g, '  ')
     .replace(/[^\P{Cc}\n]|\p{Default_Ignorable_Code_Point}/gu, '');
   return printable.split('\n').flatMap((paragraph) => {

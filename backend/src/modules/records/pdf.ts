@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Language, ServiceRecord } from '@after-sales/contract';
+import { subDays } from 'date-fns/subDays';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../../core/context';
 import { writeDurably } from '../../core/disk';
@@ -9,7 +10,11 @@ import { renderPdf } from '../../core/pdf';
 import { sha256 } from '../../core/tokens';
 import { recordDocument } from './document';
 
-/** A version is rendered once and kept, so that a reprint matches even after an upgrade. */
+const UNUSED_DAYS = 30;
+
+const cacheOf = (ctx: Context): string => join(ctx.settings.DATA_DIR, 'cache', 'records');
+
+/** A version is rendered once and kept while it is in use. Its file's time is its last use. */
 async function recordPdf(
   ctx: Context,
   record: ServiceRecord,
@@ -18,8 +23,10 @@ async function recordPdf(
   const { id, copy, contentHash, annexes } = record;
   const version = sha256([contentHash, ...annexes.map((annex) => annex.id)].join()).slice(0, 16);
   const name = `${id}-${copy}-${language}-${version}.pdf`;
-  const path = join(ctx.settings.DATA_DIR, 'cache', 'records', id.slice(-2), name);
-  const kept = await readFile(path).catch(() => null);
+  const path = join(cacheOf(ctx), id.slice(-2), name);
+  const kept = await utimes(path, ctx.now(), ctx.now())
+    .then(() => readFile(path))
+    .catch(() => null);
   if (kept) return kept;
 
   const bytes = await renderPdf(ctx, recordDocument(record, language));
@@ -40,4 +47,16 @@ export async function sendRecordPdf(
     mime: 'application/pdf',
     fileName: `${record.number}-${record.copy}.pdf`,
   });
+}
+
+export async function pruneKeptPdfs(ctx: Context): Promise<void> {
+  const folder = cacheOf(ctx);
+  const usedSince = subDays(ctx.now(), UNUSED_DAYS);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  for (const name of await readdir(folder, { recursive: true })) {
+    const path = join(folder, name);
+    // Another process may have pruned it since the folder was read.
+    const entry = await stat(path).catch(() => null);
+    if (entry?.isFile() && entry.mtime < usedSince) await rm(path, { force: true });
+  }
 }

@@ -1,4 +1,5 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, utimes, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import {
   checklistRoutes,
   costLineRoutes,
@@ -379,4 +380,36 @@ describe('finding records', () => {
       accuracy: [],
     });
   });
+});
+
+test('each emoji prints as one stand-in, and ticks and crosses keep their meaning', async () => {
+  const order = await company.addOrder('completed', {
+    description: 'Oil ✅ belt ❌ 1️⃣ ⚠️ crew 👨‍👩‍👧‍👦 in 🇨🇳 好👍🏽',
+  });
+  expect(await pdfText(await pdfOf(order, company.customer))).toContain(
+    'Oil ✓ belt × 1 ⚠ crew [emoji] in [emoji] 好[emoji]'
+  );
+});
+
+test('a PDF unused for 30 days is pruned, and is drawn the same when it is next wanted', async () => {
+  const { ctx } = company.server;
+  const folder = join(ctx.settings.DATA_DIR, 'cache', 'records');
+  const keptFor = async ({ id }: Order) =>
+    (await readdir(folder, { recursive: true })).filter((name) => name.includes(id));
+  const [unused, reprinted] = [
+    await company.addOrder('completed'),
+    await company.addOrder('completed'),
+  ];
+  const printed = await pdfOf(unused, company.customer);
+  await pdfOf(reprinted, company.customer);
+  const longAgo = new Date(ctx.now().getTime() - 31 * 24 * 3_600_000);
+  for (const name of [...(await keptFor(unused)), ...(await keptFor(reprinted))]) {
+    await utimes(join(folder, name), longAgo, longAgo);
+  }
+  await pdfOf(reprinted, company.customer);
+
+  await ctx.jobs.run('prune PDFs');
+  expect(await keptFor(unused)).toHaveLength(0);
+  expect(await keptFor(reprinted)).toHaveLength(1);
+  expect((await pdfOf(unused, company.customer)).equals(printed)).toBe(true);
 });

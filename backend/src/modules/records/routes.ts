@@ -8,7 +8,7 @@ import { addAnnex } from './annexes';
 import { freezeRecord } from './freeze';
 import { verifyRecord } from './hash';
 import { historyDocument, historyOf } from './history';
-import { sendRecordPdf } from './pdf';
+import { pruneKeptPdfs, sendRecordPdf } from './pdf';
 import { copyFor, getRecord, listRecords } from './read';
 
 export const recordsModule: Module = (router, ctx) => {
@@ -20,6 +20,8 @@ export const recordsModule: Module = (router, ctx) => {
       await addAnnex(ctx, actor, { workOrderId: order.id, kind: 'rating', shared });
     }
   });
+
+  ctx.jobs.schedule('prune PDFs', '47 3 * * *', () => pruneKeptPdfs(ctx));
 
   router.handle(recordRoutes.list, ({ actor, query }) => listRecords(ctx, actor, query));
   router.handle(recordRoutes.get, ({ actor, params }) => getRecord(ctx, actor, params.workOrderId));
