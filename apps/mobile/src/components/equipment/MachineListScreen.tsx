@@ -1,19 +1,10 @@
 import { equipmentRoutes } from '@after-sales/contract';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { HeaderAction } from '@/components/common/HeaderAction';
-import { Screen } from '@/components/common/Screen';
 import { useCustomerFilter } from '@/components/customers/useCustomerFilter';
 import { ImportExportActions } from '@/components/imports/ImportExportActions';
-import { DataList } from '@/components/lists';
-import {
-  ACTIVE_VALUES,
-  LIST_FILTERS,
-  ListFilters,
-  NameCell,
-  RecordCard,
-} from '@/components/master-data/ListParts';
-import { Row } from '@/components/ui';
+import { ACTIVE_VALUES, LIST_FILTERS, NameCell } from '@/components/master-data/ListParts';
+import { MasterListScreen } from '@/components/master-data/MasterListScreen';
 import { useApiList } from '@/hooks/useApiList';
 import { useCan } from '@/hooks/useCan';
 import { useFormats } from '@/hooks/useFormats';
@@ -33,44 +24,32 @@ export function MachineListScreen(): ReactElement {
     sortOf(['serialNo', 'model', 'customerName', 'warrantyEnd'], filters.sort) ?? 'serialNo';
   const filter = { q, customerId, active: oneOf(ACTIVE_VALUES, filters.active) };
   const list = useApiList(equipmentRoutes.list, { query: { ...filter, sort } });
-  const add = {
-    icon: 'add',
-    label: t('equipment.add'),
-    onPress: () => setFilters({ add: '1' }),
-  } as const;
 
   return (
-    <Screen
-      title={t('equipment.title')}
-      scroll={false}
-      actions={
-        edits && (
-          <Row gap="xs">
-            <ImportExportActions kind="equipment" />
-            <HeaderAction
-              icon="qr-code-outline"
-              label={t('label.title')}
-              onPress={() => setPrinting(true)}
-            />
-            <HeaderAction primary {...add} />
-          </Row>
-        )
-      }
-    >
-      <DataList
-        list={list}
-        header={<ListFilters list="equipment" filters={filters} onChange={setFilters} />}
+    <>
+      <MasterListScreen
+        name="equipment"
+        icon="hardware-chip-outline"
+        {...{ list, filter, sort }}
+        actions={
+          edits && (
+            <>
+              <ImportExportActions kind="equipment" />
+              <HeaderAction
+                icon="qr-code-outline"
+                label={t('label.title')}
+                onPress={() => setPrinting(true)}
+              />
+            </>
+          )
+        }
+        adding={edits && { label: t('equipment.add'), Form: MachineFormSheet }}
+        emptyHint={t(edits ? 'equipment.emptyHint' : 'equipment.emptyReadOnly')}
         filters={useCustomerFilter(customerId, () => setFilters({ customerId: '' }))}
-        filtered={Object.values(filter).some(Boolean)}
-        card={({ id, serialNo, model, customerName, active }) => (
-          <RecordCard
-            href={`/equipment/${id}`}
-            icon="hardware-chip-outline"
-            title={serialNo}
-            lines={[model, customerName]}
-            active={active}
-          />
-        )}
+        card={({ serialNo, model, customerName }) => ({
+          title: serialNo,
+          lines: [model, customerName],
+        })}
         columns={[
           {
             title: t('field.serialNo'),
@@ -92,22 +71,8 @@ export function MachineListScreen(): ReactElement {
             cell: ({ warrantyEnd }) => warrantyEnd && formats.date(warrantyEnd),
           },
         ]}
-        href={({ id }) => `/equipment/${id}`}
-        sorting={{ value: sort, onChange: (next) => setFilters({ sort: next }) }}
-        empty={{
-          icon: 'hardware-chip-outline',
-          title: t('equipment.empty'),
-          hint: t(edits ? 'equipment.emptyHint' : 'equipment.emptyReadOnly'),
-          action: edits && add,
-        }}
       />
       {printing && <LabelSheet filter={{ ...filter, sort }} onClose={() => setPrinting(false)} />}
-      {edits && filters.add !== undefined && (
-        <MachineFormSheet
-          onClose={() => setFilters({ add: '' })}
-          onSaved={({ id }) => router.push(`/equipment/${id}`)}
-        />
-      )}
-    </Screen>
+    </>
   );
 }

@@ -37,7 +37,7 @@ export interface ActiveFilter {
   onRemove: () => void;
 }
 
-interface DataListProps<Item> {
+export interface DataListProps<Item> {
   list: ListSource<Item>;
   /** An item on a phone, and on a desk if there are no columns. */
   card: (item: Item) => ReactElement;
