@@ -51,6 +51,6 @@ module.exports = {
     'expo-localization',
     '@react-native-community/datetimepicker',
   ],
-  // Only the web build is served below a path.
-  experiments: process.argv.includes('web') ? { baseUrl: '/app' } : {},
+  // Only the web build is served below a path, which scripts/build-web.js names.
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
 };

@@ -1,4 +1,5 @@
-// Runs after `expo export`: adds the QR decoder, the service worker, and compressed copies for the server to send.
+// Exports the web app, then adds the QR decoder, the service worker, and compressed copies for the server to send.
+const { execSync } = require('node:child_process');
 const { copyFile, readdir, readFile, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
 const { promisify } = require('node:util');
@@ -34,6 +35,8 @@ async function compress(path) {
 }
 
 async function main() {
+  const env = { ...process.env, WEB_BASE_PATH: '/app' };
+  execSync('expo export --platform web', { env, stdio: 'inherit' });
   const decoder = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
   await copyFile(decoder, join(dist, 'zxing_reader.wasm'));
   await writeServiceWorker();
