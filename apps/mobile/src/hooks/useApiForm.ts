@@ -12,6 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError } from '@/lib/api';
+import { messageIn, shownFieldsOf } from '@/lib/form-errors';
 import { haptics } from '@/lib/haptics';
 import { newId } from '@/lib/ids';
 import { refreshQueries } from '@/lib/query-client';
@@ -34,7 +35,10 @@ export interface FormProgress {
 }
 
 export type ApiForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> &
-  FormProgress;
+  FormProgress & {
+    /** Goes on to `next` if the values are valid, and otherwise shows why not. */
+    check: (next: () => void) => void;
+  };
 
 /** A form checked by a contract schema. A refusal shows beside its field and keeps what was typed. */
 export function useApiForm<Input extends FieldValues, Output>({
@@ -44,6 +48,7 @@ export function useApiForm<Input extends FieldValues, Output>({
 }: ApiFormOptions<Input, Output>): ApiForm<Input, Output> {
   const t = useT();
   const id = useRef<string>(undefined);
+  const submitting = useRef(false);
   const [error, setError] = useState<unknown>();
   const form = useForm<Input, unknown, Output>({
     defaultValues,
@@ -52,7 +57,8 @@ export function useApiForm<Input extends FieldValues, Output>({
       if (parsed.success) return { values: parsed.data, errors: {} };
       const errors: FieldErrors<Input> = {};
       for (const [path, message] of Object.entries(describeIssues(parsed.error.issues, t))) {
-        set(errors, path || 'root', { type: 'invalid', message });
+        // Not `root`, which react-hook-form discards before it decides to submit.
+        set(errors, path || 'wholeForm', { type: 'invalid', message });
       }
       return { values: {}, errors };
     },
@@ -66,12 +72,32 @@ export function useApiForm<Input extends FieldValues, Output>({
     } catch (thrown) {
       haptics.error();
       const fields = Object.entries((thrown instanceof ApiError && thrown.fields) || {});
-      const shown = fields.filter(([name]) => get(form.control._fields, name));
+      const shown = fields.filter(([path]) =>
+        shownFieldsOf(form.control).some((name) => `${path}.`.startsWith(`${name}.`))
+      );
       for (const [name, message] of shown) {
         form.setError(name as Path<Input>, { message }, { shouldFocus: true });
       }
       if (shown.length === 0) setError(fields[0]?.[1] ?? thrown);
     }
+  }
+
+  function refuse(errors: FieldErrors<Input>): void {
+    haptics.error();
+    const isShown = shownFieldsOf(form.control).some((name) => get(errors, name));
+    const [field = ''] = Object.keys(errors);
+    const message = messageIn(errors) ?? '';
+    if (!isShown) setError(t('common.unshownError', { field, message }));
+  }
+
+  function ifValid(next: (values: Output) => unknown): void {
+    // Two taps can arrive before the next render.
+    if (submitting.current) return;
+    submitting.current = true;
+    setError(undefined);
+    void form
+      .handleSubmit(next, refuse)()
+      .finally(() => (submitting.current = false));
   }
 
   const { isSubmitting, isDirty } = form.formState;
@@ -80,10 +106,7 @@ export function useApiForm<Input extends FieldValues, Output>({
     error,
     saving: isSubmitting,
     dirty: isDirty,
-    submit() {
-      if (isSubmitting) return;
-      setError(undefined);
-      void form.handleSubmit(save, haptics.error)();
-    },
+    check: ifValid,
+    submit: () => ifValid(save),
   };
 }

@@ -36,6 +36,10 @@ export const commonMessages = {
   'common.nothingToChoose': ['There is nothing to choose from yet.', '暂无可选项。'],
   'common.activeFilters': ['Active filters', '已选筛选条件'],
   'common.clearFilters': ['Clear filters', '清除筛选'],
+  'common.unshownError': [
+    'A value that is not shown here ({{field}}) was refused: {{message}}',
+    '此处未显示的一项（{{field}}）有误：{{message}}',
+  ],
   'common.discardTitle': ['Discard what you entered?', '放弃已填写的内容？'],
   'common.discardMessage': ['It has not been saved.', '这些内容尚未保存。'],
   'common.discard': ['Discard', '放弃'],

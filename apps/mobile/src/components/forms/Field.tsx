@@ -1,9 +1,10 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Stack, Text } from '@/components/ui';
 import { colors, radii, sizes, space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
+import { markShown, messageIn } from '@/lib/form-errors';
 
 export interface FieldProps {
   label: string;
@@ -57,10 +58,11 @@ export function useBinding<Values extends FieldValues, Output>({
   name,
 }: Binding<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
+  useEffect(() => markShown(control, name), [control, name]);
   return {
     value: field.value as never,
     onChange: field.onChange,
-    error: fieldState.error?.message,
+    error: messageIn(fieldState.error),
     focusRef: field.ref,
   };
 }

@@ -6,7 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 import { Screen } from '@/components/common/Screen';
 import { goBack } from '@/components/common/ScreenHeader';
 import { SubmitBar, useAskBeforeLeaving } from '@/components/forms';
-import { Button, toast } from '@/components/ui';
+import { toast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
@@ -78,18 +78,12 @@ export function OrderWizard({ given, givenSubject }: OrderWizardProps): ReactEle
   const footers = {
     machine: null,
     work: (
-      <Button
-        label={t('common.next')}
-        onPress={() => void form.handleSubmit(() => setStep('review'))()}
-      />
-    ),
-    // What the server refuses may belong to a field of an earlier step.
-    review: (
       <SubmitBar
-        form={{ ...form, error: form.error ?? Object.values(form.formState.errors)[0]?.message }}
-        submitLabel={t('newOrder.create')}
+        form={{ ...form, submit: () => form.check(() => setStep('review')) }}
+        submitLabel={t('common.next')}
       />
     ),
+    review: <SubmitBar form={form} submitLabel={t('newOrder.create')} />,
   };
   const fixed = givenSubject && Boolean(given.alertId ?? given.followUpOfId);
   return (
