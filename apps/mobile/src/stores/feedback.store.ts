@@ -14,9 +14,15 @@ export interface Question {
 interface Feedback {
   toast: { key: number; message: string; tone: NoticeTone } | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
+  /** Of the bands across the top of the app, which a toast stays below. */
+  stripsHeight: number;
 }
 
-export const useFeedbackStore = create<Feedback>(() => ({ toast: null, question: null }));
+export const useFeedbackStore = create<Feedback>(() => ({
+  toast: null,
+  question: null,
+  stripsHeight: 0,
+}));
 
 const TOAST_MS = 3000;
 let toastsShown = 0;

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, Stack, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
@@ -17,7 +17,9 @@ interface StoredImageProps {
 /** Fills its parent with a stored image. */
 export function StoredImage({ fileKey, thumbnail = false, label }: StoredImageProps): ReactElement {
   const t = useT();
-  const { data: uri, error } = useImageUri(fileKey, thumbnail);
+  // Most browsers cannot draw the HEIC file that was picked in them.
+  const [undrawable, setUndrawable] = useState<string>();
+  const { data: uri, error } = useImageUri(fileKey, thumbnail, undrawable === fileKey);
   if (uri) {
     return (
       <Image
@@ -26,6 +28,7 @@ export function StoredImage({ fileKey, thumbnail = false, label }: StoredImagePr
         accessibilityLabel={label ?? ''}
         contentFit={thumbnail ? 'cover' : 'contain'}
         cachePolicy="memory"
+        onError={() => setUndrawable(fileKey)}
         style={styles.fill}
       />
     );

@@ -10,10 +10,19 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+// react-native-web drops the `role` of a covered layer and keeps its `aria-modal`, which needs one.
+const alwaysDialog: object = process.env.EXPO_OS === 'web' ? { accessibilityRole: 'dialog' } : {};
+
 /** A modal layer. In a browser it holds the focus, closes on Escape, and gives the focus back. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
   return (
-    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+      {...alwaysDialog}
+    >
       <View style={[styles.window, style]}>
         <View
           style={styles.backdrop}

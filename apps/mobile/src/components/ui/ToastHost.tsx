@@ -11,7 +11,8 @@ import { TopLayer } from './TopLayer';
 
 export function ToastHost(): ReactElement {
   const toast = useFeedbackStore((state) => state.toast);
-  const top = useSafeAreaInsets().top + space.md;
+  const stripsHeight = useFeedbackStore((state) => state.stripsHeight);
+  const top = useSafeAreaInsets().top + stripsHeight + space.md;
   return (
     <TopLayer>
       <View aria-live="polite" style={[styles.host, { top }]}>
