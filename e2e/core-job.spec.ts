@@ -1,6 +1,7 @@
 import { testPhoto } from '@after-sales/backend/testing';
 import { orderRoutes } from '@after-sales/contract';
 import { desk, expect, phone, test } from './fixtures';
+import { sign } from './sign';
 
 const onSite = {
   ...phone,
@@ -9,17 +10,6 @@ const onSite = {
 };
 const button = (scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
 const statusOn = (page) => page.getByTestId('order-status').filter({ visible: true });
-
-async function sign(page) {
-  await button(page, 'Sign on screen').click();
-  const pad = await page.getByRole('img', { name: 'Signature pad' }).boundingBox();
-  await page.mouse.move(pad.x + 30, pad.y + 150);
-  await page.mouse.down();
-  await page.mouse.move(pad.x + 120, pad.y + 40, { steps: 5 });
-  await page.mouse.move(pad.x + 220, pad.y + 160, { steps: 5 });
-  await page.mouse.up();
-  await button(page, 'Use signature').click();
-}
 
 test('one order goes from the report page to its rating', async ({ company, open }) => {
   test.slow();

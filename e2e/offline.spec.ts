@@ -3,6 +3,7 @@ import { mediaRoutes, orderRoutes, PHOTO_MAX_BYTES } from '@after-sales/contract
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, phone, test } from './fixtures';
+import { sign } from './sign';
 
 const CANCELLED = 'Order was cancelled; your update was not applied';
 const position = { latitude: 31.2304, longitude: 121.4737 };
@@ -54,15 +55,7 @@ async function doTheJob(page, order, photos) {
 
   await press(page, 'Complete');
   await page.getByRole('textbox', { name: 'Resolution' }).fill('Replaced the front bearing');
-  await press(page, 'Sign on screen');
-  const pad = page.getByRole('img', { name: 'Signature pad' });
-  await pad.hover({ position: { x: 40, y: 60 } });
-  const { x, y } = await pad.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + 120, y + 140, { steps: 5 });
-  await page.mouse.move(x + 220, y + 50, { steps: 5 });
-  await page.mouse.up();
-  await press(page, 'Use signature');
+  await sign(page);
   await page.getByLabel("Signer's name").fill('Lin Wei');
   await press(page, 'Complete order');
   await expect(page).not.toHaveURL(/complete$/);

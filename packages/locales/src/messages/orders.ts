@@ -145,6 +145,12 @@ export const orderMessages = {
   'complete.signOff': ["Customer's sign-off", '客户确认'],
   'complete.sign': ['Sign on screen', '屏幕签字'],
   'complete.signAgain': ['Remove signature', '删除签字'],
+  'complete.signatureOutdated': [
+    'The report or resolution changed after the customer signed. Ask them to read it and sign again.',
+    '客户签字后，服务报告或处理结果已修改。请客户重新阅读并签字。',
+  ],
+  'complete.unsignedTitle': ['Complete without a signature?', '不带签字完工？'],
+  'complete.unsigned': ['Complete unsigned', '不签字完工'],
   'complete.paper': ['Photo of a paper signature', '拍摄纸质签字'],
   'complete.pad': ['Signature pad', '签字板'],
   'complete.padHint': ['Sign in the white area.', '请在白色区域内签字。'],

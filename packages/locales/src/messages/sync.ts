@@ -107,6 +107,10 @@ export const syncMessages = {
   'sync.retry': ['Retry', '重试'],
   'sync.acceptAgain': ['Accept again and send', '重新接单并发送'],
   'sync.edit': ['Edit {{label}}', '编辑“{{label}}”'],
+  'sync.voidsSignature': [
+    'The customer signed the earlier resolution, so this one is sent without their signature.',
+    '客户签字确认的是原处理结果，修改后将不带签字发送。',
+  ],
   'sync.saveAndRetry': ['Save and send again', '保存并重新发送'],
   'sync.discard': ['Discard', '放弃'],
   'sync.discardOne': ['Discard {{label}}', '放弃“{{label}}”'],

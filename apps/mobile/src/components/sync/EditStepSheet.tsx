@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { TextBox, useAskBeforeLeaving } from '@/components/forms';
 import { PhotoSlots } from '@/components/media';
-import { Button, Sheet } from '@/components/ui';
+import { Button, Notice, Sheet } from '@/components/ui';
 import type { Step } from '@/db/stored.schema';
 import { useT } from '@/hooks/useT';
 import {
   correctionsOf,
   photosOf,
   typedValuesOf,
+  voidsSignature,
   type TypedField,
 } from '@/lib/offline/step-content';
 import { useQueueActions } from './useQueueActions';
@@ -43,7 +44,14 @@ export function EditStepSheet({ step, onClose }: EditStepSheetProps): ReactEleme
       title={step.label}
       subtitle={step.refusal?.message}
       onClose={leave}
-      footer={<Button label={t('sync.saveAndRetry')} loading={busy} onPress={save} />}
+      footer={
+        <>
+          {voidsSignature(step, typed) && (
+            <Notice tone="warning" message={t('sync.voidsSignature')} />
+          )}
+          <Button label={t('sync.saveAndRetry')} loading={busy} onPress={save} />
+        </>
+      }
     >
       {typedValuesOf(step).map(([field, value]) => (
         <TextBox

@@ -49,14 +49,26 @@ export function photosOf(step: Step): string[] | undefined {
   return Array.isArray(keys) ? keys.map(String) : undefined;
 }
 
+/** Whether a correction changes words that the customer has signed. */
+export function voidsSignature(
+  { body }: Step,
+  typed: Partial<Record<TypedField, string>>
+): boolean {
+  const { resolution } = typed;
+  const changed = resolution !== undefined && resolution.trim() !== body?.resolution;
+  return changed && Boolean(body?.signatureKey);
+}
+
 export function correctionsOf(
   step: Step,
   typed: Partial<Record<TypedField, string>>,
   photoKeys: string[] | undefined
 ): Pick<Step, 'body' | 'fileKeys'> {
-  const otherFiles = step.fileKeys.filter((key) => !photosOf(step)?.includes(key));
+  const unsigned = voidsSignature(step, typed) && { signatureKey: null, signerName: null };
+  const replaced = [...(photosOf(step) ?? []), unsigned && step.body?.signatureKey];
+  const otherFiles = step.fileKeys.filter((key) => !replaced.includes(key));
   return {
-    body: { ...step.body, ...typed, ...(photoKeys && { photoKeys }) },
+    body: { ...step.body, ...typed, ...unsigned, ...(photoKeys && { photoKeys }) },
     fileKeys: [...(photoKeys ?? []), ...otherFiles],
   };
 }

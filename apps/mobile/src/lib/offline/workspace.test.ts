@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vi
 import { Device } from '@/testing/device';
 import { catalogueKey } from './cache-sync';
 import { machineHistory } from './fetched-ahead';
+import { correctionsOf } from './step-content';
 import { forgetCopies, tidyUp } from './tidy-up';
 
 let company, engineer, device;
@@ -169,6 +170,26 @@ test('another refused write stops nothing, and can be corrected', async () => {
   const params = { id: refused.body.id };
   expect((await engineer.call(faultEntryRoutes.get, { params })).fix).toBe('Adjust the gib');
   expect(device.app.data.now.steps.size).toBe(0);
+});
+
+test('a refused completion keeps its signature only while its resolution stays', async () => {
+  const { id } = await takeAlong();
+  await work(id);
+  const signatureKey = await device.keep(await testPhoto());
+  const signed = { signatureKey, signerName: 'Lin Wei' };
+  await device.tap(id, { kind: 'completed', ...signed, resolution: 'x'.repeat(4001) });
+  await device.reconnect();
+  const refused = [...device.app.data.now.steps.values()].find((step) => step.refusal);
+  expect(correctionsOf(refused, { signerName: 'Lin W.' }, []).body).toMatchObject({ signatureKey });
+
+  await device.app.queue.retry(refused, correctionsOf(refused, { resolution: 'New spindle' }, []));
+  await soon(async () =>
+    expect(await onServer(id)).toMatchObject({
+      resolution: 'New spindle',
+      signatureKey: null,
+      signerName: null,
+    })
+  );
 });
 
 test('a newer draft supersedes an unsent one', async () => {

@@ -51,7 +51,7 @@ export function CompleteScreen({ order }: OrderProps): ReactElement {
         onBusyChange={onBusyChange}
       />
       {user.id === order.assigneeId && <ReportParts order={order} form={form} filled={filled} />}
-      <SignOff control={control} onBusyChange={onBusyChange} />
+      <SignOff form={form} onBusyChange={onBusyChange} />
     </Screen>
   );
 }

@@ -3,26 +3,33 @@ import { useController } from 'react-hook-form';
 import { TextField } from '@/components/forms';
 import { Photo } from '@/components/media';
 import { usePhotoPicker } from '@/components/media/usePhotoPicker';
-import { Button, Columns, InlineError, Row, SectionHeading } from '@/components/ui';
+import { Button, Columns, InlineError, Notice, Row, SectionHeading } from '@/components/ui';
 import { useT } from '@/hooks/useT';
 import { SignaturePad } from './SignaturePad';
 import type { CompletionForm } from './useCompletionForm';
 
-interface SignOffProps extends Pick<CompletionForm, 'control'> {
+interface SignOffProps {
+  form: CompletionForm;
   onBusyChange: (busy: boolean) => void;
 }
 
-export function SignOff({ control, onBusyChange }: SignOffProps): ReactElement {
+export function SignOff({ form, onBusyChange }: SignOffProps): ReactElement {
   const t = useT();
+  const { control } = form;
   const [signing, setSigning] = useState(false);
   const { value: fileKey, onChange } = useController({ control, name: 'signatureKey' }).field;
   const paper = usePhotoPicker([], 1, ([key]) => onChange(key));
   const preparing = paper.preparing > 0;
   useEffect(() => onBusyChange(preparing), [preparing, onBusyChange]);
+  // A signature given before the resolution is written would only have to be given again.
+  const onceWritten = (sign: () => unknown) => (): void =>
+    form.getValues('resolution').trim()
+      ? void sign()
+      : void form.trigger('resolution', { shouldFocus: true });
   return (
     <>
       <SectionHeading title={t('complete.signOff')} />
-      {fileKey ? (
+      {fileKey && form.signed ? (
         <>
           <Row wrap gap="lg">
             <Photo fileKey={fileKey} size={120} label={t('order.signature')} />
@@ -44,19 +51,20 @@ export function SignOff({ control, onBusyChange }: SignOffProps): ReactElement {
         </>
       ) : (
         <>
+          {Boolean(fileKey) && <Notice tone="warning" message={t('complete.signatureOutdated')} />}
           <Columns minWidth={240} gap="sm">
             <Button
               variant="outline"
               icon="pencil-outline"
               label={t('complete.sign')}
-              onPress={() => setSigning(true)}
+              onPress={onceWritten(() => setSigning(true))}
             />
             <Button
               variant="outline"
               icon="camera-outline"
               label={t('complete.paper')}
               loading={preparing}
-              onPress={() => void paper.add('camera')}
+              onPress={onceWritten(() => paper.add('camera'))}
             />
           </Columns>
           <InlineError error={paper.problem && t(paper.problem)} />

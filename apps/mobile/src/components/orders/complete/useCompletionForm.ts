@@ -1,16 +1,23 @@
 import { eventInputSchemas, outcomes, type TaskReport } from '@after-sales/contract';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { reportDraftKey } from '@/components/reports/useReport';
+import { confirm } from '@/components/ui';
 import { useApiForm, type ApiForm } from '@/hooks/useApiForm';
 import { useCan } from '@/hooks/useCan';
 import { useLocalDraft } from '@/hooks/useLocalDraft';
 import { useOrderStep } from '@/hooks/useOrderStep';
+import { useT } from '@/hooks/useT';
+import { signedDraftKey, useSignatureHolds } from './useSignatureHolds';
 
 const schema = eventInputSchemas.completed;
 
-export type CompletionForm = ApiForm<z.input<typeof schema>, z.output<typeof schema>>;
+export type CompletionForm = ApiForm<z.input<typeof schema>, z.output<typeof schema>> & {
+  /** There is a signature, given for the outcome, resolution and report as they now stand. */
+  signed: boolean;
+};
 
 // Kept on the device under these names. Each falls back alone, so any release can read any draft.
 const draftSchema = z.object({
@@ -25,26 +32,46 @@ const draftSchema = z.object({
 
 /** Call it once the device's storage has been read. What is entered is kept there until it is sent. */
 export function useCompletionForm(orderId: string, report: TaskReport | undefined): CompletionForm {
+  const t = useT();
   const take = useOrderStep(orderId);
   const manages = useCan()('order.manage');
   const { text, setText, clear } = useLocalDraft(`completion.v1:${orderId}`);
   const reportDraft = useLocalDraft(reportDraftKey(orderId));
+  const signedDraft = useLocalDraft(signedDraftKey(orderId));
+  // The record must hold the very report that the customer read.
+  const shownReport = manages ? undefined : report;
   const [saved] = useState(() => draftSchema.parse(JSON.parse(text || '{}')));
   const form = useApiForm({
     schema,
     defaultValues: { ...saved, kind: 'completed', ...(manages && { outcome: 'not_resolved' }) },
-    onSubmit: async (values, { id }) => {
+    onSubmit: async (values, { id }): Promise<void> => {
+      if (values.signatureKey && !signed) {
+        const goOn = await confirm({
+          title: t('complete.unsignedTitle'),
+          message: t('complete.signatureOutdated'),
+          confirmLabel: t('complete.unsigned'),
+          cancelLabel: t('common.keepEditing'),
+        });
+        if (!goOn) return;
+      }
       await take({
         ...values,
         id,
-        // The record must hold the very report that the customer read.
-        report: manages ? undefined : report,
-        ...(values.signatureKey ? { noSignatureReason: null } : { signerName: null }),
+        report: shownReport,
+        ...(signed ? { noSignatureReason: null } : { signatureKey: null, signerName: null }),
       });
-      clear();
-      reportDraft.clear();
+      for (const draft of [{ clear }, reportDraft, signedDraft]) draft.clear();
       router.dismissTo(`/orders/${orderId}${manages ? '' : '?ask=rating'}`);
     },
+  });
+  const [signatureKey, outcome, resolution] = useWatch({
+    control: form.control,
+    name: ['signatureKey', 'outcome', 'resolution'],
+  });
+  const signed: boolean = useSignatureHolds(orderId, signatureKey ?? undefined, {
+    outcome,
+    resolution,
+    report: shownReport,
   });
   const { subscribe } = form;
   useEffect(
@@ -55,5 +82,5 @@ export function useCompletionForm(orderId: string, report: TaskReport | undefine
       }),
     [subscribe, setText]
   );
-  return form;
+  return { ...form, signed };
 }
