@@ -5,9 +5,9 @@ import { calendarDateAt } from '@after-sales/rules';
 import { sql } from 'drizzle-orm';
 import { dataTables } from '../backup/format';
 import type { Context } from '../core/context';
-import { wordsOf } from '../core/database/filters';
 import { newId, randomToken } from '../core/tokens';
-import { counters } from '../modules/orders/tables';
+import { searchWordsOf } from '../modules/orders/service';
+import { counters, type OrderRow } from '../modules/orders/tables';
 import { recordRowOf } from '../modules/records/service';
 import { SAMPLE_TIME_ZONE } from './company';
 import type { Fleet } from './fleet';
@@ -104,8 +104,8 @@ function copier(fleet: Fleet, lastNumbers: Map<string, number>, random: Random) 
     for (const order of rows.work_orders) {
       if (order.source === 'qr')
         order.contact_phone = `137${random.between(10_000_000, 99_999_999)}`;
-      const texts = [order.description, order.contact_name, order.contact_phone, order.resolution];
-      order.search = wordsOf(String(order.number).slice(3), ...(texts as (string | null)[]));
+      const { contact_name: contactName, contact_phone: contactPhone } = order;
+      order.search = searchWordsOf({ ...order, contactName, contactPhone } as OrderRow);
     }
     for (const line of rows.cost_lines) line.part_request_id = null;
     for (const record of rows.records) {

@@ -30,7 +30,7 @@ class ThreadSocket extends Duplex {
 
   override _read(): void {}
 
-  // `pg` corks the messages of one query, so they cross to the thread together.
+  // The messages of one round trip are corked, so they cross to the thread together.
   override _writev(chunks: { chunk: Buffer }[], done: () => void): void {
     const bytes = new Uint8Array(Buffer.concat(chunks.map(({ chunk }) => chunk)));
     this.thread.postMessage(bytes, [bytes.buffer]);

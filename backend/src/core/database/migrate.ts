@@ -3,6 +3,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrationsDir } from '../../paths';
 import { StartupError } from '../config';
 import type { Database } from './database';
+import { takeTurn } from './turns';
 
 /** How many migrations the database has had. */
 export async function schemaVersionOf({ db }: Database): Promise<number> {
@@ -17,7 +18,7 @@ export async function migrate(database: Database, toVersion?: number): Promise<v
   const { db, transaction } = database;
   const migrations = readMigrationFiles({ migrationsFolder: migrationsDir });
   await transaction(async () => {
-    await db.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
+    await takeTurn(database, 'migrations');
     await db.execute(sql`create table if not exists migrations (version integer primary key)`);
     const applied = await schemaVersionOf(database);
     if (Math.max(applied, toVersion ?? 0) > migrations.length) {

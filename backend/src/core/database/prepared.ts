@@ -1,4 +1,4 @@
-import type { Query } from 'drizzle-orm';
+import { sql, type Placeholder, type Query } from 'drizzle-orm';
 import type { Db } from './database';
 
 const names = new Map<string, string>();
@@ -7,6 +7,13 @@ const names = new Map<string, string>();
 export function statementName(text: string): string | undefined {
   return names.get(text);
 }
+
+/** A `limit` spelled out in the SQL. With a parameter there, the server plans each call anew. */
+export const constantLimit = (rows: number): Placeholder => sql.raw(String(rows)) as never;
+
+/** The values of a prepared insert or update, each read from the value of its own name. */
+export const placeholdersFor = <Name extends string>(names: Name[]): Record<Name, Placeholder> =>
+  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as never;
 
 interface Statement<Result> {
   execute(values?: Record<string, unknown>): Promise<Result>;

@@ -118,6 +118,8 @@ export function createRouter(
     routes,
     handle<R extends Route>(route: R, handler: (call: Call<R>) => Answer<R> | Promise<Answer<R>>) {
       const paramsSchema = paramsSchemaOf(route);
+      // Compiled at its first use, so that the start doesn't wait for every route's.
+      let replySchema: z.ZodType | undefined;
       const isSharedWrite =
         route.method !== 'GET' && !['account.use', 'media.upload'].includes(route.access);
       server.route({
@@ -147,7 +149,7 @@ export function createRouter(
           }
           if (route.produces) return reply;
           if (!route.reply) return reply.code(204).send();
-          const checked = route.reply.safeParse(answer);
+          const checked = (replySchema ??= z.compile(route.reply)).safeParse(answer);
           if (checked.success) return checked.data;
           throw new Error(`The reply breaks its contract: ${z.prettifyError(checked.error)}`);
         },

@@ -1,14 +1,11 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../config';
 
 const SELF = "'self'";
 
-export async function addSecurityHeaders(
-  server: FastifyInstance,
-  settings: Settings
-): Promise<void> {
-  await server.register(helmet, {
+export function addSecurityHeaders(server: FastifyInstance, settings: Settings): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,4 +29,7 @@ export async function addSecurityHeaders(
       ? { includeSubDomains: false }
       : false,
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done())
+  );
 }

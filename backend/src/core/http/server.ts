@@ -39,7 +39,7 @@ export async function createServer(settings: Settings): Promise<FastifyInstance>
     (request, body, done) => void parseJson(request, body || '{}', done)
   );
 
-  await addSecurityHeaders(server, settings);
+  addSecurityHeaders(server, settings);
   await server.register(formbody);
   await server.register(multipart, { limits: { fileSize: UPLOAD_MAX_BYTES, parts: 50 } });
   await server.register(websocket, { options: { maxPayload: 1024 } });

@@ -2,6 +2,7 @@ import { alertKinds, type AlertKind, type AlertRules } from '@after-sales/contra
 import { calendarDateAt, managerRoles, plusDays } from '@after-sales/rules';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { takeTurn } from '../../core/database/turns';
 import { oncePer } from '../../core/jobs';
 import { customers } from '../customers/tables';
 import { equipment } from '../equipment/tables';
@@ -102,7 +103,7 @@ function openAlerts(ctx: Context, scope: Scope): Promise<{ kind: AlertKind; coun
 /** Brings an organisation's alerts up to date and sends one digest. Returns how many opened. */
 export function raiseAlerts(ctx: Context, orgId: string): Promise<number> {
   return ctx.transaction(async () => {
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('alerts'))`);
+    await takeTurn(ctx, 'alerts');
     const scope = await scopeOf(ctx, orgId);
     await planForManyRows(ctx);
     await correctOpenAlerts(ctx, scope);

@@ -7,19 +7,21 @@ import type { StepTaken } from '../orders/service';
 import type { OrderRow } from '../orders/tables';
 import { alerts } from './tables';
 
-const isCycle = ({ type }: OrderRow): boolean => type === 'maintenance' || type === 'inspection';
+type Order = Omit<OrderRow, 'number'>;
+
+const isCycle = ({ type }: Order): boolean => type === 'maintenance' || type === 'inspection';
 
 /** Most orders have nothing to do with alerts, and cost no query here. */
-const mayHaveAlert = (order: OrderRow): boolean =>
+const mayHaveAlert = (order: Order): boolean =>
   isCycle(order) || order.alertId !== null || order.followUpOfId !== null;
 
 const openAlertsOf = (equipmentId: string): SQL | undefined =>
   and(eq(alerts.equipmentId, equipmentId), eq(alerts.state, 'open'));
 
-const ofItsKind = (order: OrderRow): SQL => sql`${alerts.kind} = ${order.type}`;
+const ofItsKind = (order: Order): SQL => sql`${alerts.kind} = ${order.type}`;
 
 /** A new order shows on the alert it came from, and on its machine's unplanned one of its kind. */
-export async function linkNewOrder(ctx: Context, order: OrderRow): Promise<void> {
+export async function linkNewOrder(ctx: Context, order: Order): Promise<void> {
   const { alertId, equipmentId, followUpOfId } = order;
   if (alertId) {
     const named = and(

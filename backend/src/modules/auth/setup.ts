@@ -1,6 +1,6 @@
 import type { authRoutes, RouteBody, Session } from '@after-sales/contract';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { takeTurn } from '../../core/database/turns';
 import { found, Refusal } from '../../core/errors';
 import { randomToken, sha256 } from '../../core/tokens';
 import { createOrganisation } from '../organisation/service';
@@ -23,7 +23,7 @@ export async function pendingSetupCode(ctx: Context): Promise<string | undefined
 
 export function setUp(ctx: Context, input: RouteBody<typeof authRoutes.setup>): Promise<Session> {
   return ctx.transaction(async () => {
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('setup'))`);
+    await takeTurn(ctx, 'setup');
     const expected = await pendingSetupCode(ctx);
     if (!expected) throw new Refusal('already_set_up');
     // Comparing hashes takes the same time wherever the first wrong character is.

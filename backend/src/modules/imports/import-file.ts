@@ -1,7 +1,7 @@
 import type { ImportKind, ImportOptions, ImportReport, Language } from '@after-sales/contract';
 import { translators } from '@after-sales/locales';
-import { sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
+import { takeTurn } from '../../core/database/turns';
 import { Refusal } from '../../core/errors';
 import { lists } from './lists';
 import type readImport from './read-import.worker';
@@ -35,8 +35,7 @@ export async function importFile<Kind extends ImportKind>(
     ? await makePlan()
     : await ctx.transaction(async () => {
         // Imports take turns, so that the same file sent twice at once is not doubled.
-        const lock = `imports ${actor.orgId}`;
-        await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${lock}))`);
+        await takeTurn(ctx, `imports ${actor.orgId}`);
         const planned = await makePlan();
         if (errors.length === 0) await planned.save();
         return planned;

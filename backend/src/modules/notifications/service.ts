@@ -1,6 +1,6 @@
-import type { NoticeTopic } from '@after-sales/contract';
+import { languages, type NoticeTopic } from '@after-sales/contract';
 import { translators, type Translate } from '@after-sales/locales';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { prepared } from '../../core/database/prepared';
 import type { Audience } from '../../core/live';
@@ -12,7 +12,7 @@ const BODY_MAX_CHARACTERS = 300;
 
 export interface Notice {
   topic: NoticeTopic;
-  /** Called with each recipient's language. */
+  /** Called for each language. */
   words: (t: Translate) => { title: string; body: string };
   workOrderId?: string;
   partId?: string;
@@ -26,33 +26,51 @@ const audienceParts = {
   customerId: eq(users.customerId, sql.placeholder('customerId')),
 };
 
-const findRecipients = prepared((db, parts: (keyof typeof audienceParts)[]) =>
-  db
+const value = sql.placeholder;
+const wordsIn = (part: 'title' | 'body') =>
+  sql<string>`${value('words')}::json -> ${users.language} ->> ${sql.raw(`'${part}'`)}`.as(part);
+
+// One statement finds the recipients and stores their notices, so that no write waits for it.
+const storeNotices = prepared((db, parts: (keyof typeof audienceParts)[]) => {
+  const recipients = db
     .select({
-      id: users.id,
-      email: users.email,
-      language: users.language,
-      emailNotices: users.emailNotices,
+      // Time-ordered as other ids are, and each recipient's own.
+      id: sql`(left(${value('id')}, 24) || right(gen_random_uuid()::text, 12))::uuid`.as('id'),
+      userId: users.id,
+      topic: sql`${value('topic')}::text`.as('topic'),
+      title: wordsIn('title'),
+      body: wordsIn('body'),
+      workOrderId: sql`${value('workOrderId')}::uuid`.as('work_order_id'),
+      partId: sql`${value('partId')}::uuid`.as('part_id'),
+      readAt: sql`null`.as('read_at'),
+      at: sql`${value('at')}::timestamptz`.as('at'),
     })
     .from(users)
     .where(
       and(
-        eq(users.orgId, sql.placeholder('orgId')),
+        eq(users.orgId, value('orgId')),
         users.active,
-        sql`not ${sql.placeholder('topic')} = any(${users.mutedTopics})`,
+        sql`${users.id} is distinct from ${value('exceptUserId')}`,
+        sql`not ${value('topic')} = any(${users.mutedTopics})`,
         or(...parts.map((part) => audienceParts[part]))
       )
-    )
-);
-
-// One statement for any number of recipients, so that it can be prepared.
-const insertNotices = prepared((db) =>
-  db
+    );
+  return db
     .insert(notifications)
-    .select(
-      sql`select * from json_populate_recordset(null::${notifications}, ${sql.placeholder('rows')})`
-    )
-);
+    .select(recipients)
+    .returning({
+      ...getTableColumns(notifications),
+      email: sql<string | null>`(select email from users where id = user_id and email_notices)`,
+    });
+});
+
+function wordsByLanguage({ words }: Notice): string {
+  const entries = languages.map((language) => {
+    const { title, body } = words(translators[language]);
+    return [language, { title, body: [...body].slice(0, BODY_MAX_CHARACTERS).join('') }];
+  });
+  return JSON.stringify(Object.fromEntries(entries));
+}
 
 /**
  * The backend's side of the push channel: the notice is stored in each recipient's inbox, and
@@ -62,31 +80,25 @@ export async function sendNotice(ctx: Context, audience: Audience, notice: Notic
   const { orgId } = audience;
   const parts = (['userIds', 'roles', 'customerId'] as const).filter((part) => audience[part]);
   if (parts.length === 0) return;
-  const { topic, workOrderId = null, partId = null } = notice;
-  const recipients = await findRecipients(ctx.db, { ...audience, topic }, parts);
-  const at = ctx.now().toISOString();
-  const deliveries = recipients
-    .filter(({ id }) => id !== notice.exceptUserId)
-    .map((user) => {
-      const { title, body: whole } = notice.words(translators[user.language]);
-      const body = [...whole].slice(0, BODY_MAX_CHARACTERS).join('');
-      const row = { id: newId(), topic, title, body, workOrderId, partId, readAt: null, at };
-      return { user, row };
-    });
-  if (deliveries.length === 0) return;
-
-  const rows = deliveries.map(({ user, row }) => ({
-    ...row,
-    user_id: user.id,
-    work_order_id: workOrderId,
-    part_id: partId,
-  }));
-  await insertNotices(ctx.db, { rows: JSON.stringify(rows) });
+  const { topic, workOrderId = null, partId = null, exceptUserId = null } = notice;
+  const values = {
+    ...audience,
+    id: newId(),
+    topic,
+    words: wordsByLanguage(notice),
+    workOrderId,
+    partId,
+    exceptUserId,
+    at: ctx.now().toISOString(),
+  };
+  const { answer } = await ctx.sendAhead(() => storeNotices(ctx.db, values, parts));
   const link = `${ctx.publicUrl()}/app/${workOrderId ? `orders/${workOrderId}` : 'notifications'}`;
-  for (const { user, row } of deliveries) {
-    ctx.live.publish({ orgId, userIds: [user.id] }, { type: 'notice', notice: row });
-    if (!user.emailNotices) continue;
-    const mail = { to: user.email, subject: row.title, text: `${row.body}\n\n${link}` };
-    ctx.afterCommit(() => ctx.mailer?.send(mail));
+  async function deliver(): Promise<void> {
+    for (const { userId, email, ...stored } of await answer) {
+      ctx.live.publish({ orgId, userIds: [userId] }, { type: 'notice', notice: stored });
+      if (!email) continue;
+      ctx.mailer?.send({ to: email, subject: stored.title, text: `${stored.body}\n\n${link}` });
+    }
   }
+  ctx.afterCommit(() => void deliver());
 }

@@ -2,7 +2,7 @@ import type { OrderInput, orderRoutes, RouteBody } from '@after-sales/contract';
 import { can, isOpen } from '@after-sales/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
-import { ownedRow } from '../../core/database/owned-rows';
+import { takeTurn } from '../../core/database/turns';
 import { prepared } from '../../core/database/prepared';
 import { invalidField, Refusal } from '../../core/errors';
 import { newId, randomToken } from '../../core/tokens';
@@ -11,7 +11,6 @@ import { equipment } from '../equipment/tables';
 import { attachFiles } from '../media/service';
 import { orderCreated, type OrderActor } from './hooks';
 import { noticeOfEdit } from './notices';
-import { nextNumber } from './numbers';
 import { workOrders, type OrderRow } from './tables';
 import {
   announceChange,
@@ -20,6 +19,7 @@ import {
   lockOrder,
   markChanged,
   orderColumns,
+  type NewOrder,
 } from './writes';
 
 const findCustomer = prepared((db, by: 'machine' | 'customer') =>
@@ -41,12 +41,16 @@ const findCustomer = prepared((db, by: 'machine' | 'customer') =>
     )
 );
 
+function lookUpCustomer(ctx: Context, { orgId }: OrderActor, input: OrderInput) {
+  const { equipmentId, customerId } = input;
+  const by = equipmentId ? 'machine' : 'customer';
+  return findCustomer(ctx.db, { orgId, id: equipmentId ?? customerId }, by);
+}
+
 /** The customer that the order is for. A follow-up may outlive its machine's deactivation. */
-async function customerOf(ctx: Context, { orgId }: OrderActor, input: OrderInput) {
+function checkCustomer([customer]: Awaited<ReturnType<typeof findCustomer>>, input: OrderInput) {
   const { equipmentId, customerId } = input;
   const field = equipmentId ? 'equipmentId' : 'customerId';
-  const by = equipmentId ? 'machine' : 'customer';
-  const [customer] = await findCustomer(ctx.db, { orgId, id: equipmentId ?? customerId }, by);
   if (!customer) throw invalidField(field, 'validation.unknown');
   if (customerId && customerId !== customer.id) {
     throw invalidField('equipmentId', 'validation.otherCustomer');
@@ -66,13 +70,21 @@ async function lockOriginal(ctx: Context, actor: OrderActor, input: OrderInput) 
   return original;
 }
 
-/** What an earlier request with the same client id made. */
-async function earlierOrder(ctx: Context, actor: OrderActor, id: string) {
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${id}))`);
-  const [order] = await ctx.db
+const findOrder = prepared((db) =>
+  db
     .select(orderColumns)
     .from(workOrders)
-    .where(ownedRow(workOrders, actor, id));
+    .where(
+      and(eq(workOrders.id, sql.placeholder('id')), eq(workOrders.orgId, sql.placeholder('orgId')))
+    )
+);
+
+/** What an earlier request with the same client id made. */
+async function earlierOrder(ctx: Context, actor: OrderActor, id: string) {
+  const [, [order]] = await Promise.all([
+    takeTurn(ctx, id),
+    findOrder(ctx.db, { id, orgId: actor.orgId }),
+  ]);
   if (order && order.createdBy !== actor.id && !can(actor.role, 'order.manage')) {
     throw new Refusal('id_taken');
   }
@@ -84,12 +96,15 @@ export function createOrder(
   actor: OrderActor,
   input: OrderInput,
   source: OrderRow['source'] = input.alertId ? 'alert' : 'staff'
-): Promise<OrderRow> {
+): Promise<NewOrder> {
   return ctx.transaction(async () => {
-    const earlier = input.id && (await earlierOrder(ctx, actor, input.id));
-    if (earlier) return earlier;
+    const [earlier, customers] = await Promise.all([
+      input.id && earlierOrder(ctx, actor, input.id),
+      lookUpCustomer(ctx, actor, input),
+    ]);
+    if (earlier) return { ...earlier, number: Promise.resolve(earlier.number) };
     const original = await lockOriginal(ctx, actor, input);
-    const customer = await customerOf(ctx, actor, input);
+    const customer = checkCustomer(customers, input);
     if (original && original.customerId !== customer.id) {
       throw invalidField('followUpOfId', 'validation.otherCustomer');
     }
@@ -98,11 +113,10 @@ export function createOrder(
     const { contactName, contactPhone } =
       input.contactName || input.contactPhone ? input : (original ?? customer);
     const now = ctx.now().toISOString();
-    const order = await insertOrder(ctx, {
+    const order = await insertOrder(ctx, actor.timeZone, {
       ...fields,
       id,
       orgId: actor.orgId,
-      number: await nextNumber(ctx, actor, 'WO'),
       status: 'new',
       source,
       urgency: input.urgency ?? 'normal',

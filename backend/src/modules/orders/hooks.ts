@@ -2,6 +2,7 @@ import type { EventInput } from '@after-sales/contract';
 import type { Actor } from '../../core/context';
 import { createHook } from '../../core/hooks';
 import type { EventRow, OrderRow } from './tables';
+import type { NewOrder } from './writes';
 
 /** A signed-in user, or with a null id, someone at the report page or a tracking link. */
 export type OrderActor = Pick<Actor, 'orgId' | 'role' | 'name' | 'customerId' | 'timeZone'> & {
@@ -17,5 +18,5 @@ export interface StepTaken {
   order: OrderRow;
 }
 
-export const orderCreated = createHook<{ actor: OrderActor; order: OrderRow }>();
+export const orderCreated = createHook<{ actor: OrderActor; order: NewOrder }>();
 export const stepTaken = createHook<StepTaken>();

@@ -13,7 +13,7 @@ import { and, count, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import type { Db } from '../../core/database/database';
 import { readCursor, sortedBy, toPage } from '../../core/database/keyset';
-import { prepared } from '../../core/database/prepared';
+import { constantLimit, prepared } from '../../core/database/prepared';
 import { SEARCH_WINDOW, searchPage } from '../../core/database/search-page';
 import { customers } from '../customers/tables';
 import { equipment } from '../equipment/tables';
@@ -63,7 +63,7 @@ interface Shape extends Scope {
   statuses: OrderStatus[] | undefined;
   sort: ListQuery['sort'];
   continues: boolean;
-  /** A constant, or the server would plan each call anew. One of a few sizes, at least the page's. */
+  /** One of a few sizes, at least the page's. */
   rows: number;
 }
 
@@ -91,7 +91,7 @@ function selectPage(db: Db, shape: Shape, matching?: SQL) {
     .leftJoin(users, eq(users.id, workOrders.assigneeId))
     .where(and(where, matching))
     .orderBy(...order)
-    .limit(shape.rows);
+    .limit(constantLimit(shape.rows));
 }
 
 const preparedPage = prepared((db, shape: Shape) => selectPage(db, shape));

@@ -78,10 +78,13 @@ export async function noticeOfEdit(ctx: Context, order: OrderRow): Promise<void>
 
 export function sendOrderNotices(ctx: Context): void {
   orderCreated.on(ctx, async ({ actor, order }) => {
-    if (order.source === 'qr') await tell(ctx, order, { to: managers, title: 'notice.reported' });
-    else if (order.followUpOfId) {
-      await tell(ctx, order, { to: managers, title: 'notice.followUp', by: actor.id });
-    }
+    if (order.source !== 'qr' && !order.followUpOfId) return;
+    const title = order.source === 'qr' ? 'notice.reported' : 'notice.followUp';
+    await tell(
+      ctx,
+      { ...order, number: await order.number },
+      { to: managers, title, by: actor.id }
+    );
   });
   stepTaken.on(ctx, async (taken) => {
     for (const notice of noticesOf(taken)) {

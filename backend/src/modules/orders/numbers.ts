@@ -1,11 +1,13 @@
 import { calendarDateAt } from '@after-sales/rules';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import type { Db } from '../../core/database/database';
 import { prepared } from '../../core/database/prepared';
 import { found } from '../../core/errors';
 import { counters } from './tables';
 
-const advance = prepared((db) =>
+/** Takes the next count of the `series` placeholder, and holds the series until the commit. */
+export const advanceCounter = (db: Db) =>
   db
     .insert(counters)
     .values({ orgId: sql.placeholder('orgId'), series: sql.placeholder('series'), last: 1 })
@@ -13,16 +15,20 @@ const advance = prepared((db) =>
       target: [counters.orgId, counters.series],
       set: { last: sql`${counters.last} + 1` },
     })
-    .returning({ last: counters.last })
-);
+    .returning({ count: sql<string>`to_char(${counters.last}, 'FM9999999000')`.as('count') });
 
-/** `PREFIX-YYYYMMDD-NNN`, counted per organisation and local day. A rollback leaves no gap. */
+const advance = prepared(advanceCounter);
+
+/** `PREFIX-YYYYMMDD`: numbers are counted per organisation and local day. */
+export const seriesOf = (ctx: Context, timeZone: string, prefix: string): string =>
+  `${prefix}-${calendarDateAt(ctx.now(), timeZone).replaceAll('-', '')}`;
+
+/** `PREFIX-YYYYMMDD-NNN`. A rollback leaves no gap. */
 export async function nextNumber(
   ctx: Context,
   { orgId, timeZone }: { orgId: string; timeZone: string },
   prefix: string
 ): Promise<string> {
-  const series = `${prefix}-${calendarDateAt(ctx.now(), timeZone).replaceAll('-', '')}`;
-  const { last } = found(await advance(ctx.db, { orgId, series }));
-  return `${series}-${String(last).padStart(3, '0')}`;
+  const series = seriesOf(ctx, timeZone, prefix);
+  return `${series}-${found(await advance(ctx.db, { orgId, series })).count}`;
 }

@@ -11,18 +11,24 @@ export const ordersModule: Module = (router, ctx) => {
   router.handle(orderRoutes.list, ({ actor, query }) => listOrders(ctx, actor, query));
   router.handle(orderRoutes.counts, ({ actor, query }) => countOpenOrders(ctx, actor, query));
   router.handle(orderRoutes.get, ({ actor, params }) => getOrder(ctx, actor, params.id));
-  router.handle(orderRoutes.create, async ({ actor, body }) => {
-    const { id } = await createOrder(ctx, actor, body);
-    return readOrder(ctx, actor, id);
-  });
-  router.handle(orderRoutes.update, async ({ actor, params, body }) => {
-    await updateOrder(ctx, actor, params.id, body);
-    return readOrder(ctx, actor, params.id);
-  });
-  router.handle(orderRoutes.addEvent, async ({ actor, params, body }) => {
-    await takeStep(ctx, actor, params.id, body);
-    return readOrder(ctx, actor, params.id);
-  });
+  router.handle(orderRoutes.create, ({ actor, body }) =>
+    ctx.writeThenRead(
+      () => createOrder(ctx, actor, body),
+      ({ id }) => readOrder(ctx, actor, id)
+    )
+  );
+  router.handle(orderRoutes.update, ({ actor, params, body }) =>
+    ctx.writeThenRead(
+      () => updateOrder(ctx, actor, params.id, body),
+      () => readOrder(ctx, actor, params.id)
+    )
+  );
+  router.handle(orderRoutes.addEvent, ({ actor, params, body }) =>
+    ctx.writeThenRead(
+      () => takeStep(ctx, actor, params.id, body),
+      () => readOrder(ctx, actor, params.id)
+    )
+  );
   router.handle(orderRoutes.candidates, async ({ actor, params, query }) => ({
     items: await candidatesFor(ctx, actor, params.id, query.date),
   }));

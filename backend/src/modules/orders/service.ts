@@ -1,5 +1,5 @@
 export { createOrder } from './create';
-export { appendEvent, lockOrder, markChanged } from './writes';
+export { appendEvent, lockOrder, markChanged, searchWordsOf } from './writes';
 export { orderCreated, stepTaken, type OrderActor, type StepTaken } from './hooks';
 export { nextNumber } from './numbers';
 export { matchingOrders, orderNumberIn } from './search';

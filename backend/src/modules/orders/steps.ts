@@ -25,12 +25,12 @@ export async function mayReach(ctx: Context, actor: OrderActor, order: OrderRow)
   return (await ctx.db.$count(orderEvents, sentThere)) > 0;
 }
 
-async function wasTaken(ctx: Context, order: OrderRow, { id, kind }: EventInput): Promise<boolean> {
-  if (!id) return false;
-  const { workOrderId } = orderEvents;
-  const same = and(eq(orderEvents.id, id), eq(workOrderId, order.id), eq(orderEvents.kind, kind));
-  return (await ctx.db.$count(orderEvents, same)) > 0;
-}
+const findEvent = prepared((db) =>
+  db
+    .select({ workOrderId: orderEvents.workOrderId, kind: orderEvents.kind })
+    .from(orderEvents)
+    .where(eq(orderEvents.id, sql.placeholder('id')))
+);
 
 /** The event's columns that depend on the kind of step. */
 function detailsOf(step: EventInput, order: OrderRow): Partial<EventRow> {
@@ -73,26 +73,15 @@ const findEngineer = prepared((db) =>
     )
 );
 
-async function checkReferences(
+/** An entry deleted while the engineer was offline must not hold up the completion. */
+async function withoutLostEntry(
   ctx: Context,
   actor: OrderActor,
   step: EventInput
 ): Promise<EventInput> {
-  if (step.kind === 'dispatched') {
-    const engineers = await findEngineer(ctx.db, { id: step.assigneeId, orgId: actor.orgId });
-    if (engineers.length === 0) {
-      throw invalidField('assigneeId', 'validation.activeEngineer');
-    }
-  }
-  // An entry deleted while the engineer was offline must not hold up the completion.
-  if (step.kind === 'completed' && step.faultEntryId) {
-    const entries = await ctx.db.$count(
-      faultEntries,
-      ownedRow(faultEntries, actor, step.faultEntryId)
-    );
-    if (entries === 0) return { ...step, faultEntryId: null };
-  }
-  return step;
+  if (step.kind !== 'completed' || !step.faultEntryId) return step;
+  const entry = ownedRow(faultEntries, actor, step.faultEntryId);
+  return (await ctx.db.$count(faultEntries, entry)) > 0 ? step : { ...step, faultEntryId: null };
 }
 
 async function followUp(ctx: Context, actor: OrderActor, order: OrderRow): Promise<void> {
@@ -119,17 +108,26 @@ export function takeStep(
   input: EventInput
 ): Promise<void> {
   return ctx.transaction(async () => {
-    const before = await lockOrder(ctx, actor, orderId);
+    // One round trip. The database answers in order, so the others are read under the lock.
+    const [before, [sameId], [engineer]] = await Promise.all([
+      lockOrder(ctx, actor, orderId),
+      input.id ? findEvent(ctx.db, { id: input.id }) : [],
+      input.kind === 'dispatched'
+        ? findEngineer(ctx.db, { id: input.assigneeId, orgId: actor.orgId })
+        : [],
+    ]);
     if (!(await mayReach(ctx, actor, before))) throw new Refusal('not_found');
+    if (sameId?.workOrderId === orderId && sameId.kind === input.kind) return;
 
     const now = ctx.now();
     const pending = and(eq(costLines.workOrderId, orderId), eq(costLines.status, 'pending'));
     const pendingCostLines = input.kind === 'settled' ? await ctx.db.$count(costLines, pending) : 0;
     const decision = decideStep({ ...before, pendingCostLines }, actor, input, now);
-    if (!decision.ok) {
-      if (await wasTaken(ctx, before, input)) return;
-      throw new Refusal(decision.code);
+    if (!decision.ok) throw new Refusal(decision.code);
+    if (input.kind === 'dispatched' && !engineer) {
+      throw invalidField('assigneeId', 'validation.activeEngineer');
     }
+    if (sameId) throw new Refusal('id_taken');
 
     // Neither a note nor a new date for the same engineer outdates steps waiting on a phone.
     const isAside =
@@ -138,7 +136,7 @@ export function takeStep(
     // Only engineers work offline; anyone else's step happens when it arrives.
     const deviceAt = actor.role === 'engineer' ? input.at : undefined;
     const time = stepTime(deviceAt, isAside ? before.createdAt : before.lastStepAt, now);
-    const step = await checkReferences(ctx, actor, input);
+    const step = await withoutLostEntry(ctx, actor, input);
     const event = await appendEvent(ctx, {
       id: step.id,
       workOrderId: orderId,
@@ -149,10 +147,6 @@ export function takeStep(
       ...time,
       ...detailsOf(step, before),
     });
-    if (!event) {
-      if (await wasTaken(ctx, before, step)) return;
-      throw new Refusal('id_taken');
-    }
 
     const changes = changesOfStep(step, time.effectiveAt);
     await attachFiles(ctx, actor, {

@@ -137,7 +137,7 @@ export const orderEvents = pgTable(
   (table) => [index('order_events_by_order').on(table.workOrderId)]
 );
 
-export type EventRow = typeof orderEvents.$inferSelect;
+export type EventRow = Omit<typeof orderEvents.$inferSelect, 'sequence'>;
 
 export const ratings = pgTable('ratings', {
   id: uuid().primaryKey(),

@@ -1,21 +1,26 @@
 import { officeRoles } from '@after-sales/rules';
-import { and, eq, getTableColumns, sql, type Placeholder } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { wordsOf } from '../../core/database/filters';
-import { prepared } from '../../core/database/prepared';
+import { placeholdersFor, prepared } from '../../core/database/prepared';
 import { found } from '../../core/errors';
 import { newId } from '../../core/tokens';
+import { advanceCounter, seriesOf } from './numbers';
 import { orderEvents, workOrders, type EventRow, type OrderRow } from './tables';
 
 const { search, ...orderColumns } = getTableColumns(workOrders);
 export { orderColumns };
 
-const placeholdersFor = (names: string[]): Record<string, Placeholder> =>
-  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)]));
+const { sequence, ...eventColumns } = getTableColumns(orderEvents);
 
-/** The names of the values that are given. A prepared write has one statement per such set. */
-const givenIn = (values: Record<string, unknown>): string[] =>
-  Object.keys(values).filter((name) => values[name] !== undefined);
+/** The row that the database will hold, known without waiting for its answer. */
+function withDefaults<Row>(columns: Record<string, Column>, values: Partial<Row>): Row {
+  const row: Record<string, unknown> = {};
+  for (const [name, column] of Object.entries(columns)) {
+    row[name] = values[name as keyof Row] ?? column.default ?? null;
+  }
+  return row as Row;
+}
 
 const selectForUpdate = prepared((db) =>
   db
@@ -39,26 +44,45 @@ export async function lockOrder(
   return found(await selectForUpdate(ctx.db, { id, orgId }));
 }
 
-type Searchable = 'number' | 'description' | 'contactName' | 'contactPhone' | 'resolution';
+const searchable = ['number', 'description', 'contactName', 'contactPhone', 'resolution'] as const;
 
-function searchWordsOf(order: Partial<Pick<OrderRow, Searchable>>): string {
-  const { number, description, contactName, contactPhone, resolution } = order;
-  return wordsOf(number?.replace('WO-', ''), description, contactName, contactPhone, resolution);
+export function searchWordsOf(order: Pick<OrderRow, (typeof searchable)[number]>): string {
+  const worded = { ...order, number: order.number.replace('WO-', '') };
+  return wordsOf(...searchable.map((name) => worded[name]));
 }
 
-const insertOrderRow = prepared((db, names: string[]) =>
-  db
+const { number, ...unnumberedColumns } = orderColumns;
+
+// Counted in the statement that stores it, so that the day's counter is held for no round trip.
+const insertOrderRow = prepared((db) => {
+  const counted = db.$with('counted').as(advanceCounter(db));
+  const count = sql`(select ${counted.count} from ${counted})`;
+  return db
+    .with(counted)
     .insert(workOrders)
-    .values(placeholdersFor(names) as never)
-    .returning(orderColumns)
-);
+    .values({
+      ...placeholdersFor(Object.keys(unnumberedColumns) as (keyof typeof unnumberedColumns)[]),
+      number: sql`${sql.placeholder('series')} || '-' || ${count}`,
+      search: sql`${sql.placeholder('search')}::tsvector || ${count}::tsvector`,
+    })
+    .returning({ number });
+});
+
+/** A new order. Waiting for its number costs a round trip, during which no other can be made. */
+export type NewOrder = Omit<OrderRow, 'number'> & { number: Promise<string> };
 
 export async function insertOrder(
   ctx: Context,
-  order: Omit<typeof workOrders.$inferInsert, 'search'>
-): Promise<OrderRow> {
-  const values = { ...order, search: searchWordsOf(order) };
-  return found(await insertOrderRow(ctx.db, values, givenIn(values)));
+  timeZone: string,
+  fields: Omit<typeof workOrders.$inferInsert, 'number' | 'search'>
+): Promise<NewOrder> {
+  const order = withDefaults<Omit<OrderRow, 'number'>>(unnumberedColumns, fields);
+  const series = seriesOf(ctx, timeZone, 'WO');
+  const values = { ...order, series, search: searchWordsOf({ ...order, number: series }) };
+  const { answer } = await ctx.sendAhead(async () => {
+    return found(await insertOrderRow(ctx.db, values)).number;
+  });
+  return { ...order, number: answer };
 }
 
 const updateOrderRow = prepared((db, names: string[]) =>
@@ -66,13 +90,12 @@ const updateOrderRow = prepared((db, names: string[]) =>
     .update(workOrders)
     .set({ ...placeholdersFor(names), version: sql`${workOrders.version} + 1` })
     .where(eq(workOrders.id, sql.placeholder('id')))
-    .returning(orderColumns)
 );
 
 /** Tells the open apps of everyone who sees the order to read it again. */
 export function announceChange(
   ctx: Context,
-  order: OrderRow,
+  order: Pick<OrderRow, 'orgId' | 'customerId' | 'assigneeId'>,
   formerAssigneeId?: string | null
 ): void {
   const { orgId, customerId, assigneeId } = order;
@@ -89,27 +112,30 @@ export async function markChanged(
   before: OrderRow,
   changes: Partial<Omit<OrderRow, 'id'>> = {}
 ): Promise<OrderRow> {
-  const words = searchWordsOf({ ...before, ...changes });
-  const values = { ...changes, search: words === searchWordsOf(before) ? undefined : words };
-  const order = found(await updateOrderRow(ctx.db, { ...values, id: before.id }, givenIn(values)));
+  const given = Object.fromEntries(
+    Object.entries<unknown>(changes).filter(([, value]) => value !== undefined)
+  );
+  const order = { ...before, ...given, version: before.version + 1 };
+  const isReworded = searchable.some((name) => order[name] !== before[name]);
+  const values = { ...given, ...(isReworded && { search: searchWordsOf(order) }) };
+  await ctx.sendAhead(() =>
+    updateOrderRow(ctx.db, { ...values, id: before.id }, Object.keys(values))
+  );
   announceChange(ctx, order, before.assigneeId);
   return order;
 }
 
-const insertEventRow = prepared((db, names: string[]) =>
-  db
-    .insert(orderEvents)
-    .values(placeholdersFor(names) as never)
-    .onConflictDoNothing()
-    .returning()
+const insertEventRow = prepared((db) =>
+  db.insert(orderEvents).values(placeholdersFor(Object.keys(eventColumns) as (keyof EventRow)[]))
 );
 
 type NewEvent = Partial<EventRow> & Pick<EventRow, 'workOrderId' | 'kind'>;
 
-/** Adds to the timeline, now unless times are given. Returns nothing if the id was used before. */
-export async function appendEvent(ctx: Context, event: NewEvent): Promise<EventRow | undefined> {
+/** Adds to the timeline, now unless times are given. */
+export async function appendEvent(ctx: Context, event: NewEvent): Promise<EventRow> {
   const now = ctx.now().toISOString();
   const values = { at: now, effectiveAt: now, receivedAt: now, ...event, id: event.id ?? newId() };
-  const [row] = await insertEventRow(ctx.db, values, givenIn(values));
+  const row = withDefaults<EventRow>(eventColumns, values);
+  await ctx.sendAhead(() => insertEventRow(ctx.db, row));
   return row;
 }

@@ -11,6 +11,7 @@ import type { Context } from '../../core/context';
 import { containsText } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { insertOnce, requireReference, updateOwned } from '../../core/database/owned-rows';
+import { takeTurn } from '../../core/database/turns';
 import { found, invalidField } from '../../core/errors';
 import { partCategories, parts } from './tables';
 
@@ -92,7 +93,7 @@ export function updateCategory(
     const { parentId } = changes;
     if (parentId) {
       // Two moves at once could each pass the check and together close a loop.
-      await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('part categories'))`);
+      await takeTurn(ctx, 'part categories');
       await requireReference(ctx, partCategories, owner, 'parentId', parentId);
       const loops = await ctx.db.execute(sql`select where ${parentId}::uuid in ${branchOf(id)}`);
       if (loops.length > 0) throw invalidField('parentId', 'parts.validation.ownBranch');

@@ -8,6 +8,7 @@ import { calendarDateAt, dueDateFor, managerRoles } from '@after-sales/rules';
 import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { takeTurn } from '../../core/database/turns';
 import { prepared } from '../../core/database/prepared';
 import { found, Refusal } from '../../core/errors';
 import { newId, randomToken } from '../../core/tokens';
@@ -183,7 +184,7 @@ export async function submitReport(
 
   return ctx.transaction(async () => {
     // Reports of one machine take turns, so that two arriving together make one order.
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${machine.id}))`);
+    await takeTurn(ctx, machine.id);
     const earlier = await admit(ctx, machine, report.id);
     if (earlier) return earlier;
 
@@ -209,6 +210,6 @@ export async function submitReport(
       trackingToken,
       createdAt: ctx.now().toISOString(),
     });
-    return receiptOf(ctx, order, trackingToken);
+    return receiptOf(ctx, { ...order, number: await order.number }, trackingToken);
   });
 }

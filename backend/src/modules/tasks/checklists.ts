@@ -11,6 +11,7 @@ import { and, eq, isNull, max, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { insertOnce, ownedRow } from '../../core/database/owned-rows';
 import { prepared } from '../../core/database/prepared';
+import { takeTurn } from '../../core/database/turns';
 import { found } from '../../core/errors';
 import { equipment } from '../equipment/tables';
 import { orderEvents, type OrderRow } from '../orders/tables';
@@ -56,7 +57,7 @@ export function publishChecklist(
 ): Promise<Checklist> {
   const { orgId } = actor;
   return ctx.transaction(async () => {
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${`checklists ${orgId}`}))`);
+    await takeTurn(ctx, `checklists ${orgId}`);
     const [earlier] = input.id ? await findById(ctx, actor, input.id) : [];
     if (earlier) return earlier;
 

@@ -1,9 +1,10 @@
 import type { Page, Role, RouteBody, RouteQuery, User, userRoutes } from '@after-sales/contract';
 import { can } from '@after-sales/rules';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { containsText, filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
+import { takeTurn } from '../../core/database/turns';
 import {
   deleteOwned,
   insertOnce,
@@ -98,7 +99,7 @@ async function lockAccount(
   after: Partial<Pick<User, 'role' | 'active'>>
 ): Promise<User> {
   const { orgId } = actor;
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext(${`accounts ${orgId}`}))`);
+  await takeTurn(ctx, `accounts ${orgId}`);
   const before = await getUser(ctx, actor, id);
   requireRightOver(actor, before.role);
   if (administers(before) && !administers({ ...before, ...after })) {
