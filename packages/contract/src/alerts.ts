@@ -42,12 +42,21 @@ const alertFilterSchema = z.object({
 export type AlertFilter = z.infer<typeof alertFilterSchema>;
 
 const leadDays = wholeNumber(0, 365);
-const alertRulesSchema = z.record(z.enum(alertKinds), z.int());
-export type AlertRules = z.infer<typeof alertRulesSchema>;
 export const alertRulesInputSchema = z.object({
   warranty: leadDays,
   maintenance: leadDays,
   inspection: leadDays,
+});
+export type AlertRules = z.output<typeof alertRulesInputSchema>;
+
+/** The lead days by kind, as they are changed, and the same as a list. A rule's id is its kind. */
+const alertRulesSchema = z.object({
+  warranty: z.int(),
+  maintenance: z.int(),
+  inspection: z.int(),
+  items: z.array(
+    z.object({ id: z.string(), orgId: id, kind: z.enum(alertKinds), leadDays: z.int() })
+  ),
 });
 
 export const alertRoutes = {

@@ -38,6 +38,13 @@ export const organisationInputSchema = z.object({
 });
 
 export const organisationRoutes = {
+  getOrganisation: route({
+    method: 'GET',
+    path: '/organisation',
+    access: 'account.use',
+    summary: "The caller's organisation",
+    reply: organisationSchema,
+  }),
   updateOrganisation: route({
     method: 'PATCH',
     path: '/organisation',

@@ -24,7 +24,27 @@ export type ReportInput = z.output<typeof reportInputSchema>;
 /** `lang` overrides the browser's language. */
 export const pageQuerySchema = z.object({ lang: z.enum(languages).optional().catch(undefined) });
 
+const repairRequestSchema = z.object({
+  id,
+  equipmentId: id,
+  workOrderId: id,
+  contactName: z.string(),
+  contactPhone: z.string(),
+  faultType: z.enum(faultTypes),
+  description: z.string(),
+  urgency: z.enum(urgencies),
+  photoKeys: z.array(z.string()),
+  createdAt: z.string(),
+});
+
 export const reportRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/work-orders/:id/repair-requests',
+    access: 'order.manage',
+    summary: 'The reports that opened or joined an order, as they were sent, oldest first',
+    reply: z.object({ items: z.array(repairRequestSchema) }),
+  }),
   submit: route({
     method: 'POST',
     path: '/report/:qrToken',

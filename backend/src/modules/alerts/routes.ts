@@ -5,7 +5,7 @@ import { orderCreated, stepTaken } from '../orders/service';
 import { followMachineDates, raiseAlerts, raiseDailyAlerts } from './daily-job';
 import { countAlerts, dismissAlert, dismissAlerts, listAlerts } from './list';
 import { closeAlertsOfOrder, linkNewOrder } from './planned-orders';
-import { readRules, saveRules } from './rules';
+import { listRules, saveRules } from './rules';
 
 export const alertsModule: Module = (router, ctx) => {
   router.handle(alertRoutes.list, ({ actor, query }) => listAlerts(ctx, actor, query));
@@ -17,12 +17,12 @@ export const alertsModule: Module = (router, ctx) => {
   router.handle(alertRoutes.dismissMany, async ({ actor, body }) => ({
     dismissed: await dismissAlerts(ctx, actor, body),
   }));
-  router.handle(alertRoutes.rules, ({ actor }) => readRules(ctx, actor.orgId));
+  router.handle(alertRoutes.rules, ({ actor }) => listRules(ctx, actor.orgId));
   router.handle(alertRoutes.updateRules, ({ actor, body }) =>
     ctx.transaction(async () => {
       await saveRules(ctx, actor.orgId, body);
       await raiseAlerts(ctx, actor.orgId);
-      return readRules(ctx, actor.orgId);
+      return listRules(ctx, actor.orgId);
     })
   );
 

@@ -1,4 +1,9 @@
-import { alertKinds, type AlertRules } from '@after-sales/contract';
+import {
+  alertKinds,
+  type alertRoutes,
+  type AlertRules,
+  type RouteReply,
+} from '@after-sales/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { alertRules } from './tables';
@@ -10,6 +15,15 @@ export async function readRules(ctx: Context, orgId: string): Promise<AlertRules
   const saved = await ctx.db.select().from(alertRules).where(eq(alertRules.orgId, orgId));
   for (const { kind, leadDays } of saved) rules[kind] = leadDays;
   return rules;
+}
+
+export async function listRules(
+  ctx: Context,
+  orgId: string
+): Promise<RouteReply<typeof alertRoutes.rules>> {
+  const leads = await readRules(ctx, orgId);
+  const items = alertKinds.map((kind) => ({ id: kind, orgId, kind, leadDays: leads[kind] }));
+  return { ...leads, items };
 }
 
 export async function saveRules(

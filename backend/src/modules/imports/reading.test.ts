@@ -71,6 +71,7 @@ test.each<[string, File]>([
   ['repeated headings and totals', `${CLEAN}${grid[0]?.join()}\nTotal,2,,`],
   ['other headings', withHeadings(' S/N ,MODEL*,customer_name,Installed (date)')],
   ['Chinese headings', withHeadings('序列号,设备型号,客户名称,安装日期')],
+  ['NUL padding', CLEAN.replace('CK6150', 'CK6150\0\0')],
   ['guarded zeros', CLEAN.replace('00417', '"=""00417"""')],
   ['day first', withDates('23.05.2024', '5.2.2024')],
   ['month first', withDates('5/23/24', '2/5/24 12:00 AM')],
@@ -100,6 +101,15 @@ test.each([
   expect(read('equipment', workbook({ List: sheet }, 'xlsx', date1904)).values).toEqual([
     { serialNo: '00417', model: '850', customer: 'Delta', installDate: '2024-05-23' },
     { serialNo: '202405230001', model: '850', customer: 'Delta' },
+  ]);
+});
+
+test('an address keeps its lines, and 1.0 and 0.0 are yes and no', () => {
+  expect(
+    read('customers', 'Name,Address,Active\nA,"Dock Road\nHall 2",1.0\nB,,0.0').values
+  ).toEqual([
+    { name: 'A', address: 'Dock Road\nHall 2', active: true },
+    { name: 'B', active: false },
   ]);
 });
 

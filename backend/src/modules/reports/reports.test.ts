@@ -109,6 +109,17 @@ test('Acceptance check 3: a duplicate report joins the open order', async () => 
     text: again.description,
     contactName: 'Night shift',
   });
+  const stored = {
+    id: expect.any(String),
+    equipmentId: machine.id,
+    workOrderId: order.id,
+    photoKeys: [],
+    createdAt: expect.any(String),
+  };
+  expect((await company.dispatcher.call(reportRoutes.list, { params: order })).items).toEqual([
+    { ...stored, ...valid, urgency: 'low' },
+    { ...stored, ...valid, ...again },
+  ]);
 
   const { text } = await trackingPage(second.trackingUrl);
   expect(text).toContain(again.description);

@@ -1,10 +1,14 @@
 import { reportInputSchema, reportRoutes } from '@after-sales/contract';
 import { parseInput, type Module } from '../../core/http/router';
 import { readReportForm } from './form';
+import { listRepairRequests } from './list';
 import { findReportedMachine, submitReport } from './submit';
 import { findTracked, rateByLink } from './tracking';
 
 export const reportsModule: Module = (router, ctx) => {
+  router.handle(reportRoutes.list, async ({ actor, params }) => ({
+    items: await listRepairRequests(ctx, actor, params.id),
+  }));
   router.handle(reportRoutes.submit, async ({ params, body, request }) => {
     const machine = await findReportedMachine(ctx, params.qrToken);
     if (body) return submitReport(ctx, machine, body);

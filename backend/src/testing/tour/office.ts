@@ -45,6 +45,7 @@ export async function accounts(call: Perform): Promise<void> {
   );
   for (const route of [
     auth.account,
+    api.organisationRoutes.getOrganisation,
     passkeys.list,
     passkeys.creationOptions,
     notices.list,

@@ -145,7 +145,7 @@ export async function serviceCall(call: Perform, start: TourStart): Promise<void
   const step = (as: Caller, body: object) => call(as, orders.addEvent, { params, body });
 
   await call('dispatcher', orders.update, { params, body: { urgency: 'high' } });
-  for (const route of [orders.counts, orders.candidates])
+  for (const route of [orders.counts, orders.candidates, api.reportRoutes.list])
     await call('dispatcher', route, { params });
   await step('dispatcher', {
     kind: 'dispatched',

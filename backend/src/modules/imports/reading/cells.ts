@@ -23,8 +23,8 @@ export interface CellReading {
 const NO_VALUE = /^(#?n\/?a|null|none|nan|\\N|[-–—/]+|无)$/i;
 const FAILED_FORMULA = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;
 const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
-const YES = /^(yes|y|true|1|active|enabled|是|启用|正常|在用)$/i;
-const NO = /^(no|n|false|0|inactive|disabled|否|停用|禁用)$/i;
+const YES = /^(yes|y|true|1([.,]0+)?|active|enabled|是|启用|正常|在用)$/i;
+const NO = /^(no|n|false|0([.,]0+)?|inactive|disabled|否|停用|禁用)$/i;
 /** A spreadsheet keeps 15 digits; what follows is binary noise. */
 const PRECISION = 15;
 

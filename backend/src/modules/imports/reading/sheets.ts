@@ -35,6 +35,7 @@ export const isFilled = (cell: Cell | undefined): boolean => cell !== undefined 
 export function tidy(written: string): string {
   return written
     .normalize('NFC')
+    .replaceAll('\0', '')
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/\u00a0/g, ' ')
     .replace(/\r\n?/g, '\n')
