@@ -55,7 +55,7 @@ export async function createProduct(options: ProductOptions): Promise<Product> {
     log: server.log,
     live: createLiveHub(database.afterCommit, settings.DATABASE_URL),
     jobs: createJobs(server.log),
-    workers: createWorkers(),
+    workers: createWorkers((err) => server.log.error({ err }, 'a job process failed')),
     mailer: await createMailer(settings, server.log),
     demo: demoModule !== undefined,
   };

@@ -9,6 +9,7 @@ import { mediaPath, writeDurably } from '../../core/disk';
 import { found, Refusal } from '../../core/errors';
 import { sendFile } from '../../core/http/send-file';
 import { newId, sha256 } from '../../core/tokens';
+import type convertPhoto from './photo.worker';
 import { mediaFiles, type FileAudience } from './tables';
 
 export { mediaPath, writeDurably };
@@ -26,8 +27,11 @@ export interface CleanFile {
   mime: 'image/jpeg' | 'application/pdf';
 }
 
-// The image library costs memory and start-up time, so it loads with the first image.
-const images = () => import('./images');
+async function toJpeg(ctx: Context, input: Parameters<typeof convertPhoto>[0]): Promise<Buffer> {
+  const converted = await ctx.workers.run<typeof convertPhoto>('photo', input);
+  if (typeof converted === 'string') throw new Refusal(converted);
+  return converted;
+}
 
 const IMAGE_TYPES = /^image\/(jpeg|png|webp|gif|tiff|avif|hei[cf](-sequence)?)$/;
 
@@ -36,7 +40,7 @@ export async function cleanUpload(ctx: Context, bytes: Uint8Array): Promise<Clea
   const mime = (await fileTypeFromBuffer(bytes))?.mime ?? '';
   if (mime === 'application/pdf') return { bytes, mime };
   if (!IMAGE_TYPES.test(mime)) throw new Refusal('unsupported_file');
-  return { bytes: await (await images()).toStoredPhoto(ctx, bytes, mime), mime: 'image/jpeg' };
+  return { bytes: await toJpeg(ctx, { bytes, mime }), mime: 'image/jpeg' };
 }
 
 /** Stores a file that only its uploader can read until `attachFiles`. A repeated key is a retry. */
@@ -149,7 +153,7 @@ export async function sendMedia(
   const path = mediaPath(ctx, id);
   const content =
     thumbnail && mime === 'image/jpeg'
-      ? await (await images()).toThumbnail(path)
+      ? await toJpeg(ctx, { thumbnailOf: path })
       : createReadStream(path);
   // `Vary` keeps one user's cached copy from the next user of the browser.
   void reply.headers({ 'cache-control': 'private, max-age=86400', vary: 'authorization' });
