@@ -76,8 +76,8 @@ export const orderListMessages = {
     '按 D 派发第一张新工单，↑ ↓ 选择工程师，回车确认。',
   ],
   'board.justIn': ['Just in', '最新工单'],
-  'board.moreFresh': ['More just in', '更多最新工单'],
-  'board.fewerFresh': ['Show fewer', '收起'],
+  'board.moreFresh': ['More', '展开'],
+  'board.fewerFresh': ['Fewer', '收起'],
   'board.soonestDue': ['Soonest due', '最早到期'],
   'board.empty': ['No orders', '暂无工单'],
 

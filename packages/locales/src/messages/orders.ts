@@ -104,7 +104,6 @@ export const orderMessages = {
   'order.share.copied': ['Link copied', '链接已复制'],
   'order.share.copyByHand': ['Select the link and copy it.', '请选中链接后复制。'],
 
-  'dispatch.title': ['Dispatch {{number}}', '派工 {{number}}'],
   'dispatch.to': ['Dispatch to {{name}}', '派给 {{name}}'],
   'dispatch.done': ['{{number}} went to {{name}}', '{{number}} 已派给 {{name}}'],
   'dispatch.today': ['Today', '今天'],

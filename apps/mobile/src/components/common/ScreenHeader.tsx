@@ -35,8 +35,10 @@ export function ScreenHeader({
   const t = useT();
   const desk = useIsDesk();
   const { column } = usePageLayout();
+  // A list's one-word title stays whole, and its actions move below if they must.
+  const isPlain = !onBack && !eyebrow && !subtitle;
   return (
-    <Row style={[column, styles.header, desk && styles.desk]}>
+    <Row wrap={isPlain} justify="flex-end" style={[column, styles.header, desk && styles.desk]}>
       {onBack && (
         <IconButton
           icon="arrow-back"
@@ -45,7 +47,7 @@ export function ScreenHeader({
           style={styles.back}
         />
       )}
-      <Stack grow gap="none" justify="center" style={styles.titles}>
+      <Stack grow={!isPlain} gap="none" justify="center" style={styles.titles}>
         {Boolean(eyebrow) && (
           <Text variant="monoLabel" color="accent" numberOfLines={1}>
             {eyebrow}
@@ -60,7 +62,7 @@ export function ScreenHeader({
           </Text>
         )}
       </Stack>
-      {actions}
+      {Boolean(actions) && <Row gap={desk ? 'sm' : 'xs'}>{actions}</Row>}
     </Row>
   );
 }
@@ -69,5 +71,5 @@ const styles = StyleSheet.create({
   header: { paddingVertical: space.sm },
   desk: { paddingTop: space.lg, paddingBottom: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
-  titles: { minHeight: sizes.target },
+  titles: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.target },
 });

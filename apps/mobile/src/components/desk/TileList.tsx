@@ -1,8 +1,8 @@
 import type { OrderStatus, OrderSummary } from '@after-sales/contract';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PagedRows } from '@/components/common/PagedRows';
-import { Button, Text } from '@/components/ui';
+import { Button, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { OrderTile } from './OrderTile';
@@ -19,11 +19,14 @@ interface TileListProps {
 
 const tileOf = (order: OrderSummary): ReactElement => <OrderTile key={order.id} order={order} />;
 
-function Caption({ text }: { text: string }): ReactElement {
+function Caption({ text, children }: { text: string; children?: ReactNode }): ReactElement {
   return (
-    <Text variant="monoLabel" heading={3} style={styles.caption}>
-      {text}
-    </Text>
+    <Row gap="none" style={styles.caption}>
+      <Text grow variant="monoLabel" heading={3}>
+        {text}
+      </Text>
+      <View style={styles.action}>{children}</View>
+    </Row>
   );
 }
 
@@ -38,20 +41,29 @@ export function TileList({ status, limit, empty }: TileListProps): ReactElement 
   const hasPinned = pinned.length > 0;
   return (
     <>
-      {hasPinned && <Caption text={t('board.justIn')} />}
-      {pinned.map(tileOf)}
-      {fresh.length > PINNED && (
-        <Button
-          compact
-          variant="ghost"
-          label={t(expanded ? 'board.fewerFresh' : 'board.moreFresh')}
-          onPress={() => setExpanded(!expanded)}
-        />
+      {hasPinned && (
+        <Caption text={t('board.justIn')}>
+          {fresh.length > PINNED && (
+            <Button
+              compact
+              variant="ghost"
+              label={t(expanded ? 'board.fewerFresh' : 'board.moreFresh')}
+              onPress={() => setExpanded(!expanded)}
+            />
+          )}
+        </Caption>
       )}
+      {pinned.map((order) => (
+        <OrderTile key={order.id} order={order} brief />
+      ))}
       {hasPinned && items.length > 0 && <Caption text={t('board.soonestDue')} />}
       <PagedRows list={{ ...list, items }} empty={hasPinned ? null : empty} row={tileOf} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ caption: { paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  caption: { paddingLeft: space.sm },
+  // The button borrows its height from the gaps around it.
+  action: { marginVertical: -space.sm },
+});

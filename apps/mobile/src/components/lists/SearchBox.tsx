@@ -37,7 +37,7 @@ export function SearchBox({
   }, [typed]);
 
   return (
-    <Row style={[fieldStyles.box, styles.box]}>
+    <Row style={[fieldStyles.box, typed !== '' && styles.clearable]}>
       <Icon name="search" size={18} color="secondary" />
       <TextInput
         role="searchbox"
@@ -52,7 +52,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, ellipsis]}
       />
       {typed !== '' && (
         <IconButton
@@ -66,8 +66,10 @@ export function SearchBox({
   );
 }
 
+const ellipsis: object = process.env.EXPO_OS === 'web' ? { textOverflow: 'ellipsis' } : {};
+
 const styles = StyleSheet.create({
-  box: { paddingRight: 0 },
+  clearable: { paddingRight: 0 },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,7 +1,7 @@
 import type { OrderSummary } from '@after-sales/contract';
 import { availableSteps } from '@after-sales/rules';
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { useT } from '@/hooks/useT';
@@ -42,18 +42,17 @@ export function useAwaitsDispatch(): (order: OrderSummary) => boolean {
       attentionOf(order).some((reason) => reason !== 'overdue' && reason !== 'urgent'));
 }
 
-export function DispatchButton({ order }: { order: OrderSummary }): ReactElement {
+interface DispatchButtonProps {
+  order: OrderSummary;
+  iconOnly?: boolean;
+}
+
+export function DispatchButton({ order, iconOnly }: DispatchButtonProps): ReactElement {
   const t = useT();
   const dispatch = useDispatch();
   const label = t(order.status === 'new' ? 'order.do.dispatch' : 'order.do.redispatch');
-  return (
-    <Button
-      compact
-      variant="outline"
-      icon="paper-plane-outline"
-      label={label}
-      aria-label={`${label} ${order.number}`}
-      onPress={() => dispatch(order)}
-    />
-  );
+  const name = `${label} ${order.number}`;
+  const action = { icon: 'paper-plane-outline', onPress: () => dispatch(order) } as const;
+  if (iconOnly) return <IconButton filled label={name} {...action} />;
+  return <Button compact variant="outline" label={label} aria-label={name} {...action} />;
 }

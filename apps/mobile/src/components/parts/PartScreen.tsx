@@ -1,19 +1,16 @@
-import { partRequestRoutes, partRoutes, type Part } from '@after-sales/contract';
+import { partRoutes, type Part } from '@after-sales/contract';
 import { useState, type ReactElement } from 'react';
 import { RecordActions } from '@/components/master-data/RecordActions';
 import { RecordScreen } from '@/components/master-data/RecordScreen';
-import { Button, Card, Columns, FactRow, Row, SectionHeading, Stack, Text } from '@/components/ui';
-import { useApiList } from '@/hooks/useApiList';
+import { Button, Card, Columns, FactRow, Row, Stack, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useCan } from '@/hooks/useCan';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
-import { PagedRows } from '@/components/common/PagedRows';
+import { OpenRequests } from './OpenRequests';
 import { StockBadge } from './PartCard';
 import { PartFormSheet } from './PartFormSheet';
-import { RequestCard } from './RequestCard';
 import { RequestFormSheet } from './RequestFormSheet';
-import { OPEN_REQUESTS } from './requests.utils';
 import { StockLedger } from './StockLedger';
 import { StockMoveSheet, type MoveReason } from './StockMoveSheet';
 
@@ -23,9 +20,6 @@ function PartDetail({ part }: { part: Part }): ReactElement {
   const formats = useFormats();
   const [sheet, setSheet] = useState<MoveReason | 'request'>();
   const close = (): void => setSheet(undefined);
-  const requests = useApiList(partRequestRoutes.list, {
-    query: { partId: part.id, ...OPEN_REQUESTS, limit: 5 },
-  });
   const editable = can('part.edit');
 
   return (
@@ -66,12 +60,7 @@ function PartDetail({ part }: { part: Part }): ReactElement {
               />
             )}
           </Columns>
-          <SectionHeading title={t('parts.openRequests')} />
-          <PagedRows
-            list={requests}
-            empty={t('parts.noOpenRequests')}
-            row={(request) => <RequestCard key={request.id} request={request} />}
-          />
+          <OpenRequests partId={part.id} limit={5} />
         </Stack>
         {can('stock.read') && <StockLedger partId={part.id} />}
       </Columns>

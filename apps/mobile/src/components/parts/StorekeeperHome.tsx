@@ -1,15 +1,14 @@
-import { partRequestRoutes, partRoutes, stockRoutes } from '@after-sales/contract';
+import { partRoutes, stockRoutes } from '@after-sales/contract';
 import type { ReactElement } from 'react';
+import { PagedRows } from '@/components/common/PagedRows';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { Columns, EmptyState, SectionHeading, Stack } from '@/components/ui';
 import { useApiList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
-import { PagedRows } from '@/components/common/PagedRows';
+import { OpenRequests } from './OpenRequests';
 import { PartCard } from './PartCard';
-import { RequestCard } from './RequestCard';
-import { OPEN_REQUESTS } from './requests.utils';
 import { StockTiles } from './StockTiles';
 
 const limit = 10;
@@ -17,7 +16,6 @@ const limit = 10;
 export function StorekeeperHome(): ReactElement {
   const t = useT();
   const stock = useApiQuery(stockRoutes.stats, { query: { from: useToday() } }).data?.stock;
-  const requests = useApiList(partRequestRoutes.list, { query: { ...OPEN_REQUESTS, limit } });
   const low = useApiList(partRoutes.list, { query: { low: true, sort: 'stock', limit } });
   return (
     <HomeScreen>
@@ -31,14 +29,7 @@ export function StorekeeperHome(): ReactElement {
         />
       )}
       <Columns minWidth={380} gap="xl">
-        <Stack>
-          <SectionHeading title={t('parts.openRequests')} />
-          <PagedRows
-            list={requests}
-            empty={t('parts.noOpenRequests')}
-            row={(request) => <RequestCard key={request.id} request={request} />}
-          />
-        </Stack>
+        <OpenRequests limit={limit} />
         <Stack>
           <SectionHeading title={t('parts.lowStock')} />
           <PagedRows

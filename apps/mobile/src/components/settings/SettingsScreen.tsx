@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactElement {
     <Screen width="narrow" title={t('nav.settings')}>
       <Card>
         <Row gap="md">
-          <Avatar name={user.name} size={56} />
+          <Avatar name={user.name} size={44} />
           <Stack grow gap="none">
             <Text variant="strong">{user.name}</Text>
             <Text variant="small" color="secondary">

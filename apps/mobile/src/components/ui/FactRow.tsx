@@ -35,7 +35,7 @@ export function FactRow({
       <Text variant="monoLabel" style={styles.label}>
         {label}
       </Text>
-      <Row grow gap="xs" justify="flex-end">
+      <Row grow={!mono} gap="xs" justify="flex-end" style={mono && styles.whole}>
         {!empty && typeof value === 'object' ? (
           value
         ) : (
@@ -62,6 +62,8 @@ export function FactRow({
 
 const styles = StyleSheet.create({
   label: { maxWidth: '50%' },
+  // The label wraps before a number does.
+  whole: { marginLeft: 'auto', maxWidth: '70%' },
   // The target is a thumb high, and borrows that height from the gaps around it.
   pressable: {
     minHeight: sizes.target,

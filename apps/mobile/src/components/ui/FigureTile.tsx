@@ -18,6 +18,9 @@ interface FigureTileProps {
   onPress?: () => void;
 }
 
+/** In digits: a Chinese character is as wide as two. */
+const widthOf = (value: string | number): number => String(value).replace(/[一-鿿]/g, '00').length;
+
 /** Lay tiles out with `Columns`. */
 export function FigureTile({
   label,
@@ -30,7 +33,7 @@ export function FigureTile({
   return (
     <Card gap="xs" padding="md" style={styles.tile} {...press}>
       <Row justify="space-between">
-        <Text variant={String(value).length > 8 ? 'heading' : 'title'} color={tone}>
+        <Text variant={widthOf(value) > 7 ? 'heading' : 'title'} color={tone}>
           {value}
         </Text>
         {icon && <Icon name={icon} size={18} color={tone} />}

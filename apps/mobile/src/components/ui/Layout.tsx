@@ -63,7 +63,7 @@ export function Divider(): ReactElement {
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   column: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   divider: { height: 1, backgroundColor: colors.divider },
 });

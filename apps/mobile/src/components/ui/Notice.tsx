@@ -40,7 +40,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor: tint(tone, 0.1), borderLeftColor: colors[tone] }]}
     >
       <Icon name={icon ?? noticeIcons[tone]} color={tone} />
-      <Stack grow gap="xs">
+      <Stack grow gap={children ? 'sm' : 'xs'}>
         {Boolean(title) && (
           <Text variant="label" color={tone}>
             {title}
@@ -65,7 +65,7 @@ export function InlineError({ error, onRetry }: InlineErrorProps): ReactElement 
   return (
     <Notice tone="error" message={typeof error === 'string' ? error : errorText(error, t)}>
       {onRetry && (
-        <Row style={styles.actions}>
+        <Row>
           <Button
             compact
             variant="outline"
@@ -81,5 +81,4 @@ export function InlineError({ error, onRetry }: InlineErrorProps): ReactElement 
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radii.sm, borderLeftWidth: 3 },
-  actions: { marginTop: space.xs },
 });

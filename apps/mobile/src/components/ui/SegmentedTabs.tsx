@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: 9,
   },
   selected: { backgroundColor: colors.brand },

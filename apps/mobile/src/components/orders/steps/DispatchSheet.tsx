@@ -90,8 +90,8 @@ export function DispatchSheet({ order, day, onClose }: DispatchSheetProps): Reac
   return (
     <Sheet
       tall
-      title={t('dispatch.title', { number: order.number })}
-      subtitle={dotted(plateOf(order, t), order.customerName)}
+      title={t('order.do.dispatch')}
+      subtitle={dotted(order.number, plateOf(order, t), order.customerName)}
       onClose={onClose}
       footer={
         engineer && (
