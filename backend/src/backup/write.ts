@@ -2,7 +2,8 @@ import { createWriteStream, existsSync } from 'node:fs';
 import { mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { sql, type SQL } from 'drizzle-orm';
 import { pack, type Pack } from 'tar-stream';
 import { StartupError, type Settings } from '../core/config';
@@ -48,10 +49,19 @@ async function writeEntries(
     const rows = sql`select to_json(stored)::text as value
       from (select ${sql.raw(columns)} from ${sql.identifier(name)}) stored`;
     let count = 0;
+    let written = Promise.resolve();
     for await (const batch of batchesOf(db, rows)) {
-      await add(`tables/${name}/${count}.json.gz`, gzipSync(`[${batch.join(',\n')}]`));
+      await written;
+      // Compressed while the next batch is read. Higher levels take far longer and save little.
+      const entry = `tables/${name}/${count}.json.gz`;
+      written = promisify(gzip)(`[${batch.join(',\n')}]`, { level: 2 }).then((bytes) =>
+        add(entry, bytes)
+      );
+      // If the next read fails first, nobody awaits it.
+      written.catch(() => {});
       count += batch.length;
     }
+    await written;
     summary.rows[name] = count;
   }
   for await (const keys of batchesOf(db, sql`select id as value from media_files`)) {

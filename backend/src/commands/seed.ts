@@ -8,6 +8,7 @@ import { growFleet } from '../sample/fleet';
 import { makeHistory } from '../sample/history';
 import { multiplyOrders } from '../sample/multiply';
 import { seededRandom } from '../sample/random';
+import { addStockHistory } from '../sample/stock-history';
 import type { SampleClock } from '../sample/story';
 
 /** This many orders are worked through the routes; the rest are copies of them. */
@@ -38,6 +39,7 @@ export async function seed(settings: Settings, args: string[]): Promise<void> {
     if (orders > TOLD_ORDERS) {
       const fleet = await growFleet(ctx, orgId, orders, random);
       await multiplyOrders(ctx, orgId, orders - TOLD_ORDERS, fleet, random);
+      await addStockHistory(ctx);
     }
     await ctx.db.execute(sql`vacuum (analyze)`);
     ctx.print(`Made ${orders} orders. Start the server and sign in as admin@example.com.`);

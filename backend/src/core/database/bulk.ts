@@ -14,7 +14,8 @@ export interface BulkRow<Values> {
   values: Values;
 }
 
-const BATCH_ROWS = 5000;
+/** Few enough that making a batch keeps no other request waiting. */
+const BATCH_ROWS = 1000;
 
 const listOf = <Item>(items: Item[], each: (item: Item) => SQL): SQL =>
   sql.join(items.map(each), sql`, `);
@@ -62,24 +63,24 @@ export async function saveMany<Table extends OwnedTable>(
   initial: () => Partial<Table['$inferInsert']>
 ): Promise<string[]> {
   const written: string[] = [];
-  const run = async (some: object[], statement: (batch: object[]) => SQL): Promise<void> => {
+  for (const exists of [true, false]) {
+    const some = rows.filter((row) => row.exists === exists);
     for (let at = 0; at < some.length; at += BATCH_ROWS) {
-      const result = await ctx.db.execute<{ id: string }>(
-        statement(some.slice(at, at + BATCH_ROWS))
-      );
+      const batch = some.slice(at, at + BATCH_ROWS);
+      const statement = exists
+        ? update(
+            table,
+            orgId,
+            batch.map(({ id, values }) => ({ ...values, id }))
+          )
+        : insertion(
+            table,
+            batch.map(({ id, values }) => ({ ...initial(), ...values, id, orgId }))
+          );
+      const result = await ctx.db.execute<{ id: string }>(statement);
       written.push(...result.map(({ id }) => id));
     }
-  };
-  await run(
-    rows.flatMap(({ id, exists, values }) => (exists ? [{ ...values, id }] : [])),
-    (batch) => update(table, orgId, batch)
-  );
-  await run(
-    rows.flatMap(({ id, exists, values }) =>
-      exists ? [] : [{ ...initial(), ...values, id, orgId }]
-    ),
-    (batch) => insertion(table, batch)
-  );
+  }
   return written;
 }
 

@@ -30,7 +30,7 @@ import { found } from '../../core/errors';
 import { customers } from '../customers/tables';
 import { matchingMachines } from '../equipment/service';
 import { equipment } from '../equipment/tables';
-import { workOrders } from '../orders/tables';
+import { numberOfOrder } from '../orders/service';
 import { alerts } from './tables';
 
 function groupsOf(ctx: Context, { timeZone }: Actor): Record<AlertGroup, SQL> {
@@ -70,13 +70,12 @@ function selectAlerts(ctx: Context, actor: Actor) {
       serialNo: equipment.serialNo,
       model: equipment.model,
       customerName: customers.name,
-      orderNumber: workOrders.number,
+      orderNumber: numberOfOrder(alerts.workOrderId),
       sortKey: sql<string>`${alerts.dueDate}::text`,
     })
     .from(alerts)
     .innerJoin(equipment, eq(equipment.id, alerts.equipmentId))
-    .innerJoin(customers, eq(customers.id, equipment.customerId))
-    .leftJoin(workOrders, eq(workOrders.id, alerts.workOrderId));
+    .innerJoin(customers, eq(customers.id, equipment.customerId));
 }
 
 export async function listAlerts(

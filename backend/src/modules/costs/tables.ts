@@ -73,6 +73,10 @@ export const costLines = pgTable(
     index('cost_lines_not_approved')
       .on(table.orgId, table.status, table.createdAt, table.id)
       .where(sql`${table.status} <> 'approved'`),
+    // Deleting an account looks for it in these.
+    index('cost_lines_by_engineer').on(table.engineerId),
+    index('cost_lines_by_author').on(table.createdBy),
+    index('cost_lines_by_decider').on(table.decidedBy),
     index('cost_lines_by_part')
       .on(table.partId)
       .where(sql`${table.partId} is not null`),

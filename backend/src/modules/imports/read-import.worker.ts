@@ -9,6 +9,7 @@ import {
 } from '@after-sales/contract';
 import { describeIssue, translators, type Translate } from '@after-sales/locales';
 import type { z } from 'zod';
+import { newId } from '../../core/tokens';
 import { cellReaderFor, type CellReader } from './reading/cells';
 import { mapColumns, type Mapping } from './reading/headings';
 import { UnusableFile, type SheetRow } from './reading/sheets';
@@ -44,7 +45,7 @@ function checkRow<Values>(
     else if (reading.value !== undefined) input[field] = reading.value;
   }
   const parsed = schema.safeParse(input, { reportInput: true });
-  if (parsed.success && problems.size === 0) return { row, values: parsed.data };
+  if (parsed.success && problems.size === 0) return { row, values: parsed.data, newId: newId() };
 
   for (const issue of parsed.error?.issues ?? []) {
     if (!problems.has(issue.path[0])) problems.set(issue.path[0], describeIssue(issue, t));

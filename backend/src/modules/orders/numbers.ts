@@ -1,5 +1,5 @@
 import { calendarDateAt } from '@after-sales/rules';
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import type { Db } from '../../core/database/database';
 import { prepared } from '../../core/database/prepared';
@@ -18,6 +18,10 @@ export const advanceCounter = (db: Db) =>
     .returning({ count: sql<string>`to_char(${counters.last}, 'FM9999999000')`.as('count') });
 
 const advance = prepared(advanceCounter);
+
+/** For the rows of a page. As a join, the planner may read every order to find a few. */
+export const numberOfOrder = (orderId: Column): SQL<string | null> =>
+  sql`(select number from work_orders numbered where numbered.id = ${orderId})`;
 
 /** `PREFIX-YYYYMMDD`: numbers are counted per organisation and local day. */
 export const seriesOf = (ctx: Context, timeZone: string, prefix: string): string =>

@@ -134,7 +134,14 @@ export const orderEvents = pgTable(
     effectiveAt: instant().notNull(),
     sequence: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
   },
-  (table) => [index('order_events_by_order').on(table.workOrderId)]
+  (table) => [
+    index('order_events_by_order').on(table.workOrderId),
+    // Deleting an account looks for it in these.
+    index('order_events_by_user').on(table.userId),
+    index('order_events_by_assignee')
+      .on(table.assigneeId)
+      .where(sql`${table.assigneeId} is not null`),
+  ]
 );
 
 export type EventRow = Omit<typeof orderEvents.$inferSelect, 'sequence'>;

@@ -7,7 +7,7 @@ import { keyset } from '../../core/database/keyset';
 import { ownedRow } from '../../core/database/owned-rows';
 import { prepared } from '../../core/database/prepared';
 import { found } from '../../core/errors';
-import { visibleOrders } from '../orders/service';
+import { numberOfOrder, visibleOrders } from '../orders/service';
 import { workOrders } from '../orders/tables';
 import { users } from '../users/tables';
 import { partRequests, parts } from './tables';
@@ -20,20 +20,21 @@ function selectRequests(ctx: Context) {
       partName: parts.name,
       unit: parts.unit,
       stock: parts.stock,
-      orderNumber: workOrders.number,
+      orderNumber: numberOfOrder(partRequests.workOrderId),
       requesterName: users.name,
       sortKey: sql<string>`${partRequests.at}::text`,
     })
     .from(partRequests)
     .innerJoin(parts, eq(parts.id, partRequests.partId))
-    .innerJoin(users, eq(users.id, partRequests.requesterId))
-    .leftJoin(workOrders, eq(workOrders.id, partRequests.workOrderId));
+    .innerJoin(users, eq(users.id, partRequests.requesterId));
 }
 
 /** Engineers see their own requests, and on an order that they may see, everyone's. */
 function visibleRequests(actor: Actor, ofOneOrder: boolean): SQL | undefined {
   if (can(actor.role, 'part.decide')) return undefined;
-  return or(eq(partRequests.requesterId, actor.id), ofOneOrder ? visibleOrders(actor) : undefined);
+  const maySeeOrder = sql`exists (select from ${workOrders}
+    where ${workOrders.id} = ${partRequests.workOrderId} and ${visibleOrders(actor)})`;
+  return or(eq(partRequests.requesterId, actor.id), ofOneOrder ? maySeeOrder : undefined);
 }
 
 export async function listRequests(

@@ -13,7 +13,7 @@ import { keyset } from '../../core/database/keyset';
 import { ownedRow } from '../../core/database/owned-rows';
 import { found, invalidField, Refusal } from '../../core/errors';
 import { newId } from '../../core/tokens';
-import { workOrders } from '../orders/tables';
+import { numberOfOrder } from '../orders/service';
 import { users } from '../users/tables';
 import { announceStockChange, noticeOfLowStock, type LowPart } from './notices';
 import { partRequests, parts, stockMoves } from './tables';
@@ -91,14 +91,13 @@ function selectMoves(ctx: Context) {
       ...getTableColumns(stockMoves),
       userName: users.name,
       workOrderId: partRequests.workOrderId,
-      orderNumber: workOrders.number,
+      orderNumber: numberOfOrder(partRequests.workOrderId),
       sortKey: sql<string>`${stockMoves.sequence}::text`,
     })
     .from(stockMoves)
     .innerJoin(parts, eq(parts.id, stockMoves.partId))
     .innerJoin(users, eq(users.id, stockMoves.userId))
-    .leftJoin(partRequests, eq(partRequests.id, stockMoves.refId))
-    .leftJoin(workOrders, eq(workOrders.id, partRequests.workOrderId));
+    .leftJoin(partRequests, eq(partRequests.id, stockMoves.refId));
 }
 
 export async function listMoves(

@@ -1,10 +1,9 @@
 import type { MessageKey, MessageValues } from '@after-sales/locales';
-import { newId } from '../../../core/tokens';
 import type { Row } from '../row-schemas';
 
 export type Refuse = (row: number, cause: MessageKey, values?: MessageValues) => void;
 
-export interface Matched<Values> extends Row<Values> {
+export interface Matched<Values> extends Omit<Row<Values>, 'newId'> {
   id: string;
   exists: boolean;
 }
@@ -34,7 +33,7 @@ export function matchRows<Identity, Values extends Identity & { recordId?: strin
   const storedIds = new Set(stored.map(({ id }) => id));
   const byKey = groupBy(stored, key);
   const firstRows = new Map<string, number>();
-  return rows.flatMap(({ row, values }) => {
+  return rows.flatMap(({ row, values, newId }) => {
     const { recordId } = values;
     const [match, other] =
       recordId && storedIds.has(recordId) ? [{ id: recordId }] : (byKey.get(key(values)) ?? []);
@@ -44,7 +43,7 @@ export function matchRows<Identity, Values extends Identity & { recordId?: strin
     else if (earlier) refuse(row, 'import.row.repeated', { row: earlier });
     else {
       firstRows.set(identity, row);
-      return [{ row, values, id: match?.id ?? newId(), exists: match !== undefined }];
+      return [{ row, values, id: match?.id ?? newId, exists: match !== undefined }];
     }
     return [];
   });
