@@ -12,11 +12,17 @@ export function searchTextOf(...columns: string[]): SQL {
   return sql.raw(`lower(normalize(${joined}, NFKC))`);
 }
 
+/** A text's characters beyond ASCII. Indexed, they find a Chinese word too short for a trigram. */
+export const rareCharactersOf = (text: SQLWrapper): SQL =>
+  sql`string_to_array(regexp_replace(${text}, '[ -~]', '', 'g'), null)`;
+
 /** Every typed word occurs somewhere in a `searchTextOf` column. For master data. */
 export function containsText(search: SQLWrapper, typed: string | undefined): SQL | undefined {
   const terms = typed?.normalize('NFKC').split(/\s+/).filter(Boolean).slice(0, 8) ?? [];
+  const chinese = terms.join('').match(/\p{Script=Han}/gu);
   return and(
-    ...terms.map((term) => sql`${search} like lower(${`%${term.replace(/[\\%_]/g, '\\$&')}%`})`)
+    ...terms.map((term) => sql`${search} like lower(${`%${term.replace(/[\\%_]/g, '\\$&')}%`})`),
+    chinese ? sql`${rareCharactersOf(search)} @> ${sql.param(chinese)}::text[]` : undefined
   );
 }
 
@@ -41,11 +47,18 @@ export function wordsOf(...texts: (string | null | undefined)[]): string {
   return [...new Set(words)].join(' ');
 }
 
+const MAX_TERMS = 24;
+
 /** Every typed word is the start of a word in a `words` column. */
 export function hasWords(column: SQLWrapper, typed: string): SQL {
   const terms = runsOf(typed).flatMap((run) =>
     isChinese(run) && [...run].length > 1 ? pairsOf(run).slice(0, -1) : [`${run}:*`]
   );
   if (terms.length === 0) return sql`false`;
-  return sql`${column} @@ ${terms.slice(0, 24).join(' & ')}::tsquery`;
+  const hasAll = (some: string[]): SQL => sql`${column} @@ ${some.join(' & ')}::tsquery`;
+  const all = hasAll(terms.slice(0, MAX_TERMS));
+  // In a code such as NM20-105061 only the long number is looked up: "20" starts most rows' words.
+  const longNumbers = terms.slice(0, MAX_TERMS).filter((term) => /^\d{5}/.test(term));
+  if (longNumbers.length === 0 || longNumbers.length === terms.length) return all;
+  return sql`(${hasAll(longNumbers)} and (${all}) is true)`;
 }

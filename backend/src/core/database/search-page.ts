@@ -1,32 +1,49 @@
 import type { Page } from '@after-sales/contract';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from './database';
 
-/** How many rows a search reads in the list's order before it turns to the indexes. */
-export const SEARCH_WINDOW = 2000;
+/** Up to this many matches are fetched through their index and sorted. */
+const FEW_MATCHES = 2000;
 
 interface Search<Item> {
-  id: SQLWrapper;
-  matching: SQL | undefined;
-  /** The list's next `SEARCH_WINDOW` rows, as `id` and whether each `matches`. */
-  window: SQLWrapper;
+  table: PgTable;
+  matching: SQL;
+  /** The list's other conditions and its order, on that table alone. */
+  where: SQL | undefined;
+  order: SQL[];
   limit: number;
-  /** Reads a page. It must sort on an expression that no index has. */
-  pageOf: (condition: SQL | undefined) => Promise<Page<Item>>;
+  /** Reads the page that the condition names. */
+  pageOf: (condition: SQL) => Promise<Page<Item>>;
+}
+
+async function expectedMatches(db: Db, table: PgTable, matching: SQL): Promise<number> {
+  const [row] = await db.execute<{ 'QUERY PLAN': [{ Plan: { 'Plan Rows': number } }] }>(
+    sql`explain (format json) select from ${table} where ${matching}`
+  );
+  return row?.['QUERY PLAN'][0].Plan['Plan Rows'] ?? 0;
 }
 
 /**
- * The planner cannot tell how rare the start of a word is, and would read a whole table in order
- * for one that is. So a common word is found in the next rows, and any other through its index.
+ * A common word is found soonest by reading the list in order, and a rare one through its index.
+ * Left alone, the planner reads the whole table whenever it takes a rare one for common. So the
+ * list is read only as far as the index would cost, which is one row for each expected match.
  */
-export async function searchPage<Item>({
-  id,
-  matching,
-  window,
-  limit,
-  pageOf,
-}: Search<Item>): Promise<Page<Item>> {
-  const page = await pageOf(
-    sql`${id} = any(array(select id from ${window} upcoming where matches limit ${limit + 1}))`
-  );
-  return page.nextCursor ? page : pageOf(matching);
+export async function searchPage<Item>(
+  db: Db,
+  { table, matching, where = sql`true`, order, limit, pageOf }: Search<Item>
+): Promise<Page<Item>> {
+  const sorted = sql`order by ${sql.join(order, sql`, `)}`;
+  const pageAmong = (rows: SQL, condition: SQL) =>
+    pageOf(sql`${table}.id = any(array(
+      select id from (${rows}) ${table} where ${condition} ${sorted} limit ${limit + 1}))`);
+
+  const expected = await expectedMatches(db, table, matching);
+  if (expected > FEW_MATCHES) {
+    const upcoming = sql`select * from ${table} where ${where} ${sorted} limit ${expected}`;
+    const page = await pageAmong(upcoming, matching);
+    if (page.nextCursor) return page;
+  }
+  // The offset keeps the order from the planner.
+  return pageAmong(sql`select * from ${table} where ${and(where, matching)} offset 0`, sql`true`);
 }

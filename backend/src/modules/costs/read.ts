@@ -26,7 +26,7 @@ export async function orderFilters(
   return and(
     filterBy(workOrders.customerId, customerId),
     filterBy(workOrders.assigneeId, assigneeId),
-    q ? (await matchingOrders(ctx, actor.orgId, q)).matching : undefined
+    q ? await matchingOrders(ctx, actor.orgId, q) : undefined
   );
 }
 

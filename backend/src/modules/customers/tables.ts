@@ -1,6 +1,6 @@
 import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../core/database/columns';
-import { searchTextOf } from '../../core/database/filters';
+import { rareCharactersOf, searchTextOf } from '../../core/database/filters';
 import { owned } from '../organisation/tables';
 
 export const customers = pgTable(
@@ -18,5 +18,6 @@ export const customers = pgTable(
   (table) => [
     index('customers_by_name').on(table.orgId, table.name, table.id),
     index('customers_search').using('gin', table.search.op('gin_trgm_ops')),
+    index('customers_search_characters').using('gin', rareCharactersOf(table.search)),
   ]
 );

@@ -9,7 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { searchTextOf } from '../../core/database/filters';
+import { rareCharactersOf, searchTextOf } from '../../core/database/filters';
 import { customers } from '../customers/tables';
 import { owned } from '../organisation/tables';
 
@@ -38,5 +38,6 @@ export const equipment = pgTable(
     index('equipment_by_serial').on(table.orgId, table.serialNo, table.id),
     index('equipment_by_customer').on(table.customerId),
     index('equipment_search').using('gin', table.search.op('gin_trgm_ops')),
+    index('equipment_search_characters').using('gin', rareCharactersOf(table.search)),
   ]
 );

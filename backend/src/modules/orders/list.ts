@@ -9,12 +9,12 @@ import {
   type RouteReply,
 } from '@after-sales/contract';
 import { calendarDateAt } from '@after-sales/rules';
-import { and, count, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import type { Db } from '../../core/database/database';
 import { readCursor, sortedBy, toPage } from '../../core/database/keyset';
 import { constantLimit, prepared } from '../../core/database/prepared';
-import { SEARCH_WINDOW, searchPage } from '../../core/database/search-page';
+import { searchPage } from '../../core/database/search-page';
 import { customers } from '../customers/tables';
 import { equipment } from '../equipment/tables';
 import { users } from '../users/tables';
@@ -68,28 +68,24 @@ interface Shape extends Scope {
 }
 
 const sorts = { createdAt: workOrders.createdAt, dueDate: DUE_DATE_ORDER };
-const unindexedSorts = {
-  createdAt: sql`${workOrders.createdAt} + interval '0'`,
-  dueDate: sql`${DUE_DATE_ORDER} + 0`,
-};
 
-function partsOf(shape: Shape, by: Record<keyof typeof sorts, SQLWrapper>) {
+function partsOf(shape: Shape) {
   const position = shape.continues ? ([value('afterKey'), value('afterId')] as const) : undefined;
-  const { key, order, after } = sortedBy(shape.sort, workOrders.id, by, position);
+  const { key, order, after } = sortedBy(shape.sort, workOrders.id, sorts, position);
   // Statuses are spelled out, so that the planner sees how rare they are.
   const statuses = shape.statuses && sql`${workOrders.status} in ${shape.statuses}`.inlineParams();
   return { key, order, where: and(conditionOf(shape), statuses, after) };
 }
 
-function selectPage(db: Db, shape: Shape, matching?: SQL) {
-  const { key, order, where } = partsOf(shape, matching ? unindexedSorts : sorts);
+function selectPage(db: Db, shape: Shape, found?: SQL) {
+  const { key, order, where } = partsOf(shape);
   return db
     .select({ ...summaryColumns, ...key })
     .from(workOrders)
     .innerJoin(customers, eq(customers.id, workOrders.customerId))
     .leftJoin(equipment, eq(equipment.id, workOrders.equipmentId))
     .leftJoin(users, eq(users.id, workOrders.assigneeId))
-    .where(and(where, matching))
+    .where(found ?? where)
     .orderBy(...order)
     .limit(constantLimit(shape.rows));
 }
@@ -112,18 +108,14 @@ export async function listOrders(
   const values = { ...query, ...viewerValues(actor), afterKey, afterId };
   if (!query.q) return toPage(await preparedPage(ctx.db, values, shape), query.limit);
 
-  const { matching, isNarrow } = await matchingOrders(ctx, actor.orgId, query.q);
-  const pageOf = async (condition: SQL | undefined) =>
-    toPage(await selectPage(ctx.db, shape, condition).execute(values), query.limit);
-  if (isNarrow) return pageOf(matching);
-  const { where, order } = partsOf(shape, sorts);
-  const window = ctx.db
-    .select({ id: workOrders.id, matches: sql`${matching}`.as('matches') })
-    .from(workOrders)
-    .where(where)
-    .orderBy(...order)
-    .limit(SEARCH_WINDOW);
-  return searchPage({ id: workOrders.id, matching, window, limit: query.limit, pageOf });
+  return searchPage(ctx.db, {
+    ...partsOf(shape),
+    table: workOrders,
+    matching: await matchingOrders(ctx, actor.orgId, query.q),
+    limit: query.limit,
+    pageOf: async (found) =>
+      toPage(await selectPage(ctx.db, shape, found).execute(values), query.limit),
+  });
 }
 
 const countByStatus = prepared((db, scope: Scope) =>

@@ -12,21 +12,10 @@ const FEW = 100;
 export const orderNumberIn = (typed: string): string | undefined =>
   /^WO-\d[\d-]*$/.exec(typed.normalize('NFKC').toUpperCase())?.[0];
 
-/**
- * Orders whose number, own text, machine or customer matches what was typed.
- * A narrow search, for a month's numbers or one machine's code, matches few.
- */
-export async function matchingOrders(
-  ctx: Context,
-  orgId: string,
-  typed: string
-): Promise<{ matching: SQL | undefined; isNarrow: boolean }> {
+/** Orders whose number, own text, machine or customer matches what was typed. */
+export async function matchingOrders(ctx: Context, orgId: string, typed: string): Promise<SQL> {
   const number = orderNumberIn(typed);
-  if (number)
-    return {
-      matching: sql`${workOrders.number} like ${`${number}%`}`,
-      isNarrow: number.length >= 'WO-YYYYMM'.length,
-    };
+  if (number) return sql`${workOrders.number} like ${`${number}%`}`;
 
   const idsIn = (table: typeof equipment | typeof customers): SQL =>
     sql`select ${table.id} from ${table}
@@ -39,11 +28,8 @@ export async function matchingOrders(
     [workOrders.equipmentId, equipment, named?.machines ?? []],
     [workOrders.customerId, customers, named?.customers ?? []],
   ] as const;
-  const matching = or(
-    hasWords(workOrders.search, typed),
-    ...parties.map(([column, table, ids]) =>
-      ids.length > FEW ? sql`${column} in (${idsIn(table)})` : inArray(column, ids)
-    )
+  const conditions = parties.map(([column, table, ids]) =>
+    ids.length > FEW ? sql`${column} in (${idsIn(table)})` : inArray(column, ids)
   );
-  return { matching, isNarrow: named?.machines.length === 1 && /\d{4}/.test(typed) };
+  return sql`${or(hasWords(workOrders.search, typed), ...conditions)}`;
 }

@@ -7,11 +7,11 @@ import type {
   ServiceRecord,
 } from '@after-sales/contract';
 import { can, plusDays, startOfCalendarDate } from '@after-sales/rules';
-import { and, eq, gte, inArray, like, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, inArray, like, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { filterBy, hasWords } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
-import { SEARCH_WINDOW, searchPage } from '../../core/database/search-page';
+import { searchPage } from '../../core/database/search-page';
 import { found } from '../../core/errors';
 import { orderNumberIn, type OrderActor } from '../orders/service';
 import { workOrders } from '../orders/tables';
@@ -85,29 +85,23 @@ export async function listRecords(
   query: ListQuery
 ): Promise<Page<RecordSummary>> {
   const filters = and(filtersOf(actor, query), await shortcutFor(ctx, actor));
-  const pageBy = async (completedAt: SQLWrapper, matching?: SQL) => {
-    const page = keyset(query, records.id, { completedAt });
-    const rows = await ctx.db
-      .select({ ...summaryColumns, ...page.key })
-      .from(records)
-      .where(and(filters, matching, page.after))
-      .orderBy(...page.order)
-      .limit(page.limit);
-    return page.of(rows);
-  };
-  if (!query.q) return pageBy(records.completedAt);
+  const page = keyset(query, records.id, { completedAt: records.completedAt });
+  const where = and(filters, page.after);
+  const pageOf = async (condition: SQL | undefined) =>
+    page.of(
+      await ctx.db
+        .select({ ...summaryColumns, ...page.key })
+        .from(records)
+        .where(condition)
+        .orderBy(...page.order)
+        .limit(page.limit)
+    );
+  if (!query.q) return pageOf(where);
 
   const number = orderNumberIn(query.q);
   const matching = number ? like(records.number, `${number}%`) : hasWords(records.search, query.q);
-  const next = keyset(query, records.id, { completedAt: records.completedAt });
-  const window = ctx.db
-    .select({ id: records.id, matches: sql`${matching}`.as('matches') })
-    .from(records)
-    .where(and(filters, next.after))
-    .orderBy(...next.order)
-    .limit(SEARCH_WINDOW);
-  const pageOf = (condition?: SQL) => pageBy(sql`${records.completedAt} + interval '0'`, condition);
-  return searchPage({ id: records.id, matching, window, limit: query.limit, pageOf });
+  const { order } = page;
+  return searchPage(ctx.db, { table: records, matching, where, order, limit: query.limit, pageOf });
 }
 
 /** The copy that was asked for, unless the reader may only have the customer's. */

@@ -1,0 +1,2 @@
+CREATE INDEX "customers_search_characters" ON "customers" USING gin (string_to_array(regexp_replace("search", '[ -~]', '', 'g'), null));--> statement-breakpoint
+CREATE INDEX "equipment_search_characters" ON "equipment" USING gin (string_to_array(regexp_replace("search", '[ -~]', '', 'g'), null));
