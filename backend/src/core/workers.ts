@@ -2,7 +2,7 @@ import { Tinypool } from 'tinypool';
 import { builtFile } from '../paths';
 
 const PROCESSES_PER_KIND = 2;
-const IDLE_MS = 5 * 60_000;
+const IDLE_MS = 60_000;
 
 export interface Workers {
   /**

@@ -20,7 +20,7 @@ import {
 
 const LISTED_GROUPS = 500;
 /** Small enough that the embedded database's one connection is soon free for others. */
-const PAGE_ROWS = 1000;
+const PAGE_ROWS = 250;
 
 const isInGroup = (source: Source, group: string | undefined): SQL =>
   sql`${source.amount} is not null ${group ? sql`and (${source.group})::text = ${group}` : sql``}`;

@@ -7,7 +7,7 @@ import { lists } from './lists';
 import type { ExportedRow } from './lists/list.types';
 import { joinTags } from './reading/tags';
 
-const PAGE_ROWS = 1000;
+const PAGE_ROWS = 250;
 
 async function* rowsOf(ctx: Context, actor: Actor, kind: ImportKind): AsyncGenerator<ExportedRow> {
   let cursor: string | undefined;
