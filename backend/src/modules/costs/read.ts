@@ -1,6 +1,8 @@
 import type { CostLine, costLineRoutes, OrderCosts, Page, RouteQuery } from '@after-sales/contract';
 import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
+import type { Db } from '../../core/database/database';
+import { prepared } from '../../core/database/prepared';
 import { filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { found } from '../../core/errors';
@@ -40,8 +42,8 @@ function visibleLines(actor: Actor): SQL | undefined {
   );
 }
 
-function selectLines(ctx: Context, key = { sortKey: sql<string>`''`.as('sort_key') }) {
-  return ctx.db
+function selectLines(db: Db, key = { sortKey: sql<string>`''`.as('sort_key') }) {
+  return db
     .select({
       ...getTableColumns(costLines),
       ...key,
@@ -61,7 +63,7 @@ export async function listLines(
   query: RouteQuery<typeof costLineRoutes.list>
 ): Promise<Page<CostLine>> {
   const page = keyset(query, costLines.id, { createdAt: costLines.createdAt });
-  const rows = await selectLines(ctx, page.key)
+  const rows = await selectLines(ctx.db, page.key)
     .where(
       and(
         visibleLines(actor),
@@ -80,13 +82,17 @@ export async function listLines(
 }
 
 export async function getLine(ctx: Context, actor: Actor, id: string): Promise<CostLine> {
-  return found(await selectLines(ctx).where(and(eq(costLines.id, id), visibleLines(actor))));
+  return found(await selectLines(ctx.db).where(and(eq(costLines.id, id), visibleLines(actor))));
 }
 
+const selectLinesOfOrder = prepared((db) =>
+  selectLines(db)
+    .where(eq(costLines.workOrderId, sql.placeholder('workOrderId')))
+    .orderBy(costLines.createdAt, costLines.id)
+);
+
 export function linesOf(ctx: Context, workOrderId: string): Promise<CostLine[]> {
-  return selectLines(ctx)
-    .where(eq(costLines.workOrderId, workOrderId))
-    .orderBy(costLines.createdAt, costLines.id);
+  return selectLinesOfOrder(ctx.db, { workOrderId });
 }
 
 export async function getOrderCosts(ctx: Context, actor: Actor, id: string): Promise<OrderCosts> {

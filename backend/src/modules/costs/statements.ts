@@ -2,6 +2,7 @@ import type { Page, RouteQuery, settlementRoutes, Statement } from '@after-sales
 import { approvedOf, totalsOf } from '@after-sales/rules';
 import { and, eq, getTableColumns, like } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { found } from '../../core/errors';
@@ -18,40 +19,40 @@ export async function freezeStatement(
   ctx: Context,
   { actor, order: { id }, event }: StepTaken
 ): Promise<void> {
-  const order = await readOrder(ctx, actor, id);
-  const { name, address, servicePhone, currency, timeZone } = await getOrganisation(
-    ctx,
-    actor.orgId
-  );
-  const { number, total, customerPays, companyBears } = found(
-    await ctx.db
-      .insert(statements)
-      .values({
-        id: newId(),
-        orgId: actor.orgId,
-        workOrderId: id,
-        number: await nextNumber(ctx, actor, 'ST'),
-        issuedByName: actor.name,
-        issuedAt: event.at,
-        orderNumber: order.number,
-        customerId: order.customerId,
-        customerName: order.customerName,
-        model: order.model,
-        serialNo: order.serialNo,
-        currency,
-        ...totalsOf(approvedOf(await linesOf(ctx, id))),
-        details: {
-          format: 1,
-          organisation: { name, address, servicePhone },
-          timeZone,
-          customerAddress: order.customer.address,
-          orderType: order.type,
-          engineerName: order.assigneeName,
-          completedAt: order.completedAt,
-        },
-      })
-      .returning()
-  );
+  const [order, organisation, lines, number] = await Promise.all([
+    readOrder(ctx, actor, id),
+    getOrganisation(ctx, actor.orgId),
+    linesOf(ctx, id),
+    nextNumber(ctx, actor, 'ST'),
+  ]);
+  const { name, address, servicePhone, currency, timeZone } = organisation;
+  const { total, customerPays, companyBears } = totalsOf(approvedOf(lines));
+  await insertAhead(ctx, statements, {
+    id: newId(),
+    orgId: actor.orgId,
+    workOrderId: id,
+    number,
+    issuedByName: actor.name,
+    issuedAt: event.at,
+    orderNumber: order.number,
+    customerId: order.customerId,
+    customerName: order.customerName,
+    model: order.model,
+    serialNo: order.serialNo,
+    currency,
+    total,
+    customerPays,
+    companyBears,
+    details: {
+      format: 1,
+      organisation: { name, address, servicePhone },
+      timeZone,
+      customerAddress: order.customer.address,
+      orderType: order.type,
+      engineerName: order.assigneeName,
+      completedAt: order.completedAt,
+    },
+  });
   await addAnnex(ctx, actor, {
     workOrderId: id,
     kind: 'settlement',

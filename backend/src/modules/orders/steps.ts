@@ -1,7 +1,8 @@
 import type { EventInput } from '@after-sales/contract';
 import { changesOfStep, decideStep, stepTime } from '@after-sales/rules';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { ownedRow } from '../../core/database/owned-rows';
 import { prepared } from '../../core/database/prepared';
 import { invalidField, Refusal } from '../../core/errors';
@@ -73,6 +74,15 @@ const findEngineer = prepared((db) =>
     )
 );
 
+const countPendingLines = prepared((db) =>
+  db
+    .select({ pending: count() })
+    .from(costLines)
+    .where(
+      and(eq(costLines.workOrderId, sql.placeholder('orderId')), eq(costLines.status, 'pending'))
+    )
+);
+
 /** An entry deleted while the engineer was offline must not hold up the completion. */
 async function withoutLostEntry(
   ctx: Context,
@@ -109,19 +119,19 @@ export function takeStep(
 ): Promise<void> {
   return ctx.transaction(async () => {
     // One round trip. The database answers in order, so the others are read under the lock.
-    const [before, [sameId], [engineer]] = await Promise.all([
+    const [before, [sameId], [engineer], [lines]] = await Promise.all([
       lockOrder(ctx, actor, orderId),
       input.id ? findEvent(ctx.db, { id: input.id }) : [],
       input.kind === 'dispatched'
         ? findEngineer(ctx.db, { id: input.assigneeId, orgId: actor.orgId })
         : [],
+      input.kind === 'settled' ? countPendingLines(ctx.db, { orderId }) : [],
     ]);
     if (!(await mayReach(ctx, actor, before))) throw new Refusal('not_found');
     if (sameId?.workOrderId === orderId && sameId.kind === input.kind) return;
 
     const now = ctx.now();
-    const pending = and(eq(costLines.workOrderId, orderId), eq(costLines.status, 'pending'));
-    const pendingCostLines = input.kind === 'settled' ? await ctx.db.$count(costLines, pending) : 0;
+    const pendingCostLines = lines?.pending ?? 0;
     const decision = decideStep({ ...before, pendingCostLines }, actor, input, now);
     if (!decision.ok) throw new Refusal(decision.code);
     if (input.kind === 'dispatched' && !engineer) {
@@ -163,7 +173,7 @@ export function takeStep(
       const { timeliness, quality, attitude, comment } = step;
       const via = actor.id ? 'account' : 'link';
       const rating = { timeliness, quality, attitude, comment, via, at: event.at } as const;
-      await ctx.db.insert(ratings).values({ ...rating, id: event.id, workOrderId: orderId });
+      await insertAhead(ctx, ratings, { ...rating, id: event.id, workOrderId: orderId });
     }
     if (changes.outcome === 'not_resolved') await followUp(ctx, actor, order);
     await stepTaken.run(ctx, { actor, step, event, before, order });

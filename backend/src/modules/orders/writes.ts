@@ -1,6 +1,7 @@
 import { officeRoles } from '@after-sales/rules';
 import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { wordsOf } from '../../core/database/filters';
 import { placeholdersFor, prepared } from '../../core/database/prepared';
 import { found } from '../../core/errors';
@@ -125,10 +126,6 @@ export async function markChanged(
   return order;
 }
 
-const insertEventRow = prepared((db) =>
-  db.insert(orderEvents).values(placeholdersFor(Object.keys(eventColumns) as (keyof EventRow)[]))
-);
-
 type NewEvent = Partial<EventRow> & Pick<EventRow, 'workOrderId' | 'kind'>;
 
 /** Adds to the timeline, now unless times are given. */
@@ -136,6 +133,6 @@ export async function appendEvent(ctx: Context, event: NewEvent): Promise<EventR
   const now = ctx.now().toISOString();
   const values = { at: now, effectiveAt: now, receivedAt: now, ...event, id: event.id ?? newId() };
   const row = withDefaults<EventRow>(eventColumns, values);
-  await ctx.sendAhead(() => insertEventRow(ctx.db, row));
+  await insertAhead(ctx, orderEvents, row);
   return row;
 }

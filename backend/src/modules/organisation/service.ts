@@ -1,7 +1,8 @@
 import type { Organisation, organisationInputSchema } from '@after-sales/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../../core/context';
+import { prepared } from '../../core/database/prepared';
 import { found } from '../../core/errors';
 import { createHook } from '../../core/hooks';
 import { newId } from '../../core/tokens';
@@ -13,8 +14,15 @@ export function listOrganisations(ctx: Context): Promise<Organisation[]> {
   return ctx.db.select().from(organisations);
 }
 
+const findOrganisation = prepared((db) =>
+  db
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, sql.placeholder('id')))
+);
+
 export async function getOrganisation(ctx: Context, id: string): Promise<Organisation> {
-  return found(await ctx.db.select().from(organisations).where(eq(organisations.id, id)));
+  return found(await findOrganisation(ctx.db, { id }));
 }
 
 export async function createOrganisation(

@@ -5,8 +5,9 @@ import {
   type RouteBody,
 } from '@after-sales/contract';
 import { can } from '@after-sales/rules';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
+import { prepared } from '../../core/database/prepared';
 import { insertOnce, ownedRow } from '../../core/database/owned-rows';
 import { found, invalidField, Refusal } from '../../core/errors';
 import { chargeIssuedPart, creditReturnedPart } from '../costs/service';
@@ -168,15 +169,22 @@ export function returnParts(
   });
 }
 
+const rejectOpenRequests = prepared((db) =>
+  db
+    .update(partRequests)
+    .set({ status: 'rejected', decidedBy: null })
+    .where(
+      and(
+        eq(partRequests.workOrderId, sql.placeholder('id')),
+        inArray(partRequests.status, openRequestStatuses)
+      )
+    )
+);
+
 export async function rejectRequestsOfClosedOrder(
   ctx: Context,
   { step, order }: StepTaken
 ): Promise<void> {
   if (step.kind !== 'settled' && step.kind !== 'cancelled') return;
-  await ctx.db
-    .update(partRequests)
-    .set({ status: 'rejected', decidedBy: null })
-    .where(
-      and(eq(partRequests.workOrderId, order.id), inArray(partRequests.status, openRequestStatuses))
-    );
+  await ctx.sendAhead(() => rejectOpenRequests(ctx.db, { id: order.id }));
 }

@@ -1,6 +1,8 @@
 import type { AnnexContent, AnnexKind } from '@after-sales/contract';
 import type { Context } from '../../core/context';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { insertOnce } from '../../core/database/owned-rows';
+import { newId } from '../../core/tokens';
 import { recordAnnexes } from './tables';
 
 interface NewAnnex {
@@ -20,11 +22,13 @@ export async function addAnnex(
   author: { orgId: string; id: string | null; name: string },
   annex: NewAnnex
 ): Promise<void> {
-  await insertOnce(ctx, recordAnnexes, {
+  const values = {
     ...annex,
     orgId: author.orgId,
     authorId: author.id,
     authorName: author.name || null,
     at: ctx.now().toISOString(),
-  });
+  };
+  if (annex.id) await insertOnce(ctx, recordAnnexes, values);
+  else await insertAhead(ctx, recordAnnexes, { ...values, id: newId() });
 }

@@ -9,6 +9,7 @@ import {
 } from '@after-sales/rules';
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { wordsOf } from '../../core/database/filters';
 import { mediaFiles } from '../media/tables';
 import { readOrder, type OrderActor } from '../orders/service';
@@ -20,7 +21,12 @@ import { hashOf } from './hash';
 import { recordFiles, records } from './tables';
 
 async function snapshotOf(ctx: Context, actor: OrderActor, id: string): Promise<Snapshot> {
-  const order = await readOrder(ctx, { ...actor, role: 'admin' }, id);
+  const [order, organisation, report, parts] = await Promise.all([
+    readOrder(ctx, { ...actor, role: 'admin' }, id),
+    getOrganisation(ctx, actor.orgId),
+    finalReportOf(ctx, id),
+    partsUsedOn(ctx, id),
+  ]);
   const { equipment, events } = order;
   const createdOn = calendarDateAt(order.createdAt, actor.timeZone);
   // Parsing drops whatever the format does not name, such as the tracking link.
@@ -28,13 +34,13 @@ async function snapshotOf(ctx: Context, actor: OrderActor, id: string): Promise<
     ...order,
     formatVersion: 1,
     workOrderId: id,
-    organisation: await getOrganisation(ctx, actor.orgId),
+    organisation,
     machine: equipment && { ...equipment, warranty: warrantyOn(equipment.warrantyEnd, createdOn) },
     engineer: order.assignee,
     visits: visitsOf(events),
     timeline: events,
-    report: await finalReportOf(ctx, id),
-    parts: await partsUsedOn(ctx, id),
+    report,
+    parts,
     files: [],
   });
   const keys = fileKeysOf(snapshot);
@@ -105,7 +111,8 @@ export async function freezeRecord(
   workOrderId: string
 ): Promise<void> {
   const snapshot = await snapshotOf(ctx, actor, workOrderId);
-  await ctx.db.insert(records).values(recordRowOf(snapshot));
-  const files = snapshot.files.map(({ key }) => ({ fileKey: key, workOrderId }));
-  if (files.length > 0) await ctx.db.insert(recordFiles).values(files);
+  await insertAhead(ctx, records, recordRowOf(snapshot));
+  for (const { key } of snapshot.files) {
+    await insertAhead(ctx, recordFiles, { fileKey: key, workOrderId });
+  }
 }

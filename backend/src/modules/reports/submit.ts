@@ -8,8 +8,9 @@ import { calendarDateAt, dueDateFor, managerRoles } from '@after-sales/rules';
 import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import { insertAhead } from '../../core/database/insert-ahead';
+import { constantLimit, prepared } from '../../core/database/prepared';
 import { takeTurn } from '../../core/database/turns';
-import { prepared } from '../../core/database/prepared';
 import { found, Refusal } from '../../core/errors';
 import { newId, randomToken } from '../../core/tokens';
 import { customers } from '../customers/tables';
@@ -60,18 +61,10 @@ export async function findReportedMachine(ctx: Context, qrToken: string): Promis
 
 const hoursAgo = (ctx: Context, hours: number): string => subHours(ctx.now(), hours).toISOString();
 
-/** The receipt of this very report if it arrived before. Otherwise it must fit in the hour's five. */
-async function admit(
-  ctx: Context,
-  machine: ReportedMachine,
-  id: string
-): Promise<Receipt | undefined> {
-  const lastHour = and(
-    eq(repairRequests.equipmentId, machine.id),
-    eq(repairRequests.qrToken, machine.qrToken),
-    gt(repairRequests.createdAt, hoursAgo(ctx, 1))
-  );
-  const rows = await ctx.db
+const value = sql.placeholder;
+
+const selectSameOrRecent = prepared((db) =>
+  db
     .select({
       id: repairRequests.id,
       equipmentId: repairRequests.equipmentId,
@@ -80,7 +73,29 @@ async function admit(
     })
     .from(repairRequests)
     .innerJoin(workOrders, eq(workOrders.id, repairRequests.workOrderId))
-    .where(or(eq(repairRequests.id, id), lastHour));
+    .where(
+      or(
+        eq(repairRequests.id, value('reportId')),
+        and(
+          eq(repairRequests.equipmentId, value('id')),
+          eq(repairRequests.qrToken, value('qrToken')),
+          gt(repairRequests.createdAt, value('since'))
+        )
+      )
+    )
+);
+
+/** The receipt of this very report if it arrived before. Otherwise it must fit in the hour's five. */
+async function admit(
+  ctx: Context,
+  machine: ReportedMachine,
+  id: string
+): Promise<Receipt | undefined> {
+  const rows = await selectSameOrRecent(ctx.db, {
+    ...machine,
+    reportId: id,
+    since: hoursAgo(ctx, 1),
+  });
   const earlier = rows.find((row) => row.id === id);
   if (earlier && earlier.equipmentId !== machine.id) throw new Refusal('id_taken');
   if (earlier) return receiptOf(ctx, earlier.order, earlier.ownToken);
@@ -98,30 +113,24 @@ function receiptOf(
   return { orderNumber: order.number, trackingUrl, merged: ownToken !== null };
 }
 
-async function lockOrderToJoin(
-  ctx: Context,
-  machine: ReportedMachine
-): Promise<OrderRow | undefined> {
-  const since = hoursAgo(ctx, JOINS_WITHIN_HOURS);
+const lockOrderToJoin = prepared((db) => {
   const reportedSince = sql`${workOrders.id} in (select work_order_id from ${repairRequests}
-    where equipment_id = ${machine.id} and created_at >= ${since})`;
-  const [order] = await ctx.db
+    where equipment_id = ${value('id')} and created_at >= ${value('since')})`;
+  return db
     .select()
     .from(workOrders)
     .where(
       and(
-        eq(workOrders.equipmentId, machine.id),
-        eq(workOrders.customerId, machine.customerId),
-        eq(workOrders.type, 'repair'),
-        sql`${workOrders.status} in ${OPEN_STATUSES}`,
-        or(sql`${workOrders.createdAt} >= ${since}`, reportedSince)
+        eq(workOrders.equipmentId, value('id')),
+        eq(workOrders.customerId, value('customerId')),
+        sql`${workOrders.type} = 'repair' and ${workOrders.status} in ${OPEN_STATUSES}`,
+        or(sql`${workOrders.createdAt} >= ${value('since')}`, reportedSince)
       )
     )
     .orderBy(desc(workOrders.createdAt))
-    .limit(1)
+    .limit(constantLimit(1))
     .for('no key update');
-  return order;
-}
+});
 
 async function join(
   ctx: Context,
@@ -183,13 +192,15 @@ export async function submitReport(
   for (const photo of photos) report.photoKeys.push((await storeFile(ctx, reporter, photo)).id);
 
   return ctx.transaction(async () => {
-    // Reports of one machine take turns, so that two arriving together make one order.
-    await takeTurn(ctx, machine.id);
-    const earlier = await admit(ctx, machine, report.id);
+    const [, earlier, [joined]] = await Promise.all([
+      // Reports of one machine take turns, so that two arriving together make one order.
+      takeTurn(ctx, machine.id),
+      admit(ctx, machine, report.id),
+      lockOrderToJoin(ctx.db, { ...machine, since: hoursAgo(ctx, JOINS_WITHIN_HOURS) }),
+    ]);
     if (earlier) return earlier;
 
     const dueDate = dueDateFor(report.urgency, calendarDateAt(ctx.now(), timeZone));
-    const joined = await lockOrderToJoin(ctx, machine);
     if (joined) await join(ctx, reporter, joined, report, dueDate);
     const repair = {
       ...report,
@@ -201,7 +212,7 @@ export async function submitReport(
     const order = joined ?? (await createOrder(ctx, reporter, repair, 'qr'));
 
     const trackingToken = joined ? randomToken() : null;
-    await ctx.db.insert(repairRequests).values({
+    await insertAhead(ctx, repairRequests, {
       ...report,
       orgId,
       equipmentId: machine.id,

@@ -53,8 +53,10 @@ export async function rateByLink(
   scores: RouteBody<typeof reportRoutes.rate>
 ): Promise<Rating> {
   if (repeat) throw new Refusal('forbidden');
-  await takeStep(ctx, holder, order.id, { kind: 'rated', ...scores });
-  const { rating } = await readOrder(ctx, holder, order.id);
+  const { rating } = await ctx.writeThenRead(
+    () => takeStep(ctx, holder, order.id, { kind: 'rated', ...scores }),
+    () => readOrder(ctx, holder, order.id)
+  );
   if (!rating) throw new Error('The rating was not stored');
   return rating;
 }

@@ -116,8 +116,10 @@ export function finishReportsOnCompletion(ctx: Context): void {
   stepTaken.on(ctx, async (taken) => {
     const { step, order } = taken;
     if (step.kind !== 'completed') return;
-    const { checklist, report } = await reportOf(ctx, order.id, step.report);
-    const earlier = await visitsBefore(ctx, order, { sameType: true });
+    const [{ checklist, report }, earlier] = await Promise.all([
+      reportOf(ctx, order.id, step.report),
+      visitsBefore(ctx, order, { sameType: true }),
+    ]);
     const conclusions = conclude(order, checklist, report, earlier);
     await storeReport(ctx, order.id, { report, conclusions });
 

@@ -1,7 +1,9 @@
 import type { Checklist, FilledReport, TaskReport } from '@after-sales/contract';
 import { downtimeMinutesOf, readingsOf, REPEAT_WITHIN_DAYS, rowsOf } from '@after-sales/rules';
-import { and, desc, eq, getTableColumns, isNotNull, lte, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
+import type { Db } from '../../core/database/database';
+import { constantLimit, prepared } from '../../core/database/prepared';
 import { workOrders, type OrderRow } from '../orders/tables';
 import { taskReports, type Conclusions } from './tables';
 
@@ -11,21 +13,24 @@ const DAY_MS = 24 * 3_600_000;
 const { number, type, outcome, description, resolution, completedAt } = workOrders;
 const { report, conclusions } = getTableColumns(taskReports);
 
-/** Completed orders with their reports, the latest first. */
-export async function completedVisits(ctx: Context, where: SQL | undefined, limit: number) {
-  const rows = await ctx.db
+function selectVisits(db: Db, where: SQL | undefined, limit: number) {
+  return db
     .select({
       ...{ number, type, outcome, description, resolution, report, conclusions },
       workOrderId: workOrders.id,
       equipmentId: workOrders.equipmentId,
-      at: completedAt,
+      at: sql<string>`${completedAt}`,
     })
     .from(workOrders)
     .leftJoin(taskReports, eq(taskReports.workOrderId, workOrders.id))
     .where(and(where, isNotNull(completedAt)))
     .orderBy(desc(completedAt))
-    .limit(limit);
-  return rows.flatMap(({ at, ...visit }) => (at ? [{ ...visit, at }] : []));
+    .limit(constantLimit(limit));
+}
+
+/** Completed orders with their reports, the latest first. */
+export async function completedVisits(ctx: Context, where: SQL | undefined, limit: number) {
+  return await selectVisits(ctx.db, where, limit);
 }
 
 export type CompletedVisit = Awaited<ReturnType<typeof completedVisits>>[number];
@@ -34,23 +39,27 @@ export function sourceOf({ workOrderId, number, at }: CompletedVisit) {
   return { workOrderId, number, at };
 }
 
+const value = sql.placeholder;
+
+const selectVisitsBefore = prepared((db, sameType: boolean) => {
+  const where = and(
+    eq(workOrders.equipmentId, value('equipmentId')),
+    // A machine that changed hands must not carry one customer's history into another's record.
+    eq(workOrders.customerId, value('customerId')),
+    sql`${completedAt} <= coalesce(${value('completedAt')}::timestamptz, 'infinity')`,
+    ne(workOrders.id, value('id')),
+    sameType ? eq(type, value('type')) : undefined
+  );
+  return selectVisits(db, where, VISITS_COMPARED);
+});
+
 /** The machine's visits that were completed before this order was, if it has been. */
 export async function visitsBefore(
   ctx: Context,
   order: OrderRow,
   { sameType }: { sameType: boolean }
 ): Promise<CompletedVisit[]> {
-  if (!order.equipmentId) return [];
-  const where = and(
-    eq(workOrders.orgId, order.orgId),
-    eq(workOrders.equipmentId, order.equipmentId),
-    // A machine that changed hands must not carry one customer's history into another's record.
-    eq(workOrders.customerId, order.customerId),
-    ne(workOrders.id, order.id),
-    sameType ? eq(type, order.type) : undefined,
-    order.completedAt ? lte(completedAt, order.completedAt) : undefined
-  );
-  return completedVisits(ctx, where, VISITS_COMPARED);
+  return order.equipmentId ? selectVisitsBefore(ctx.db, order, sameType) : [];
 }
 
 function previousValues(checklist: Checklist, visits: CompletedVisit[]): FilledReport['previous'] {

@@ -2,7 +2,7 @@ import type { FilledReport, ReportKit, TaskReport } from '@after-sales/contract'
 import { emptyReport, fieldValue, hourMeterOf, isOpen } from '@after-sales/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
-import { prepared } from '../../core/database/prepared';
+import { placeholdersFor, prepared } from '../../core/database/prepared';
 import { found, Refusal } from '../../core/errors';
 import { lockOrder, mayReach, visibleOrders } from '../orders/service';
 import { workOrders, type OrderRow } from '../orders/tables';
@@ -36,15 +36,23 @@ export async function reportOf(ctx: Context, orderId: string, given?: TaskReport
   return { checklist, report, conclusions: stored.conclusions };
 }
 
+const upsertReport = prepared((db, names: (keyof typeof taskReports.$inferInsert)[]) =>
+  db
+    .insert(taskReports)
+    .values(placeholdersFor(['workOrderId', ...names]))
+    .onConflictDoUpdate({
+      target: taskReports.workOrderId,
+      set: Object.fromEntries(names.map((name) => [name, sql.raw(`excluded.${name}`)])),
+    })
+);
+
 export async function storeReport(
   ctx: Context,
   workOrderId: string,
   values: { report: TaskReport; conclusions?: Conclusions }
 ): Promise<void> {
-  await ctx.db
-    .insert(taskReports)
-    .values({ workOrderId, ...values })
-    .onConflictDoUpdate({ target: taskReports.workOrderId, set: values });
+  const names = values.conclusions ? (['report', 'conclusions'] as const) : (['report'] as const);
+  await ctx.sendAhead(() => upsertReport(ctx.db, { workOrderId, ...values }, [...names]));
 }
 
 /** A completed order's report. The caller vouches that the order may be seen. */
