@@ -6,7 +6,29 @@ const { promisify } = require('node:util');
 const zlib = require('node:zlib');
 const { generateSW } = require('workbox-build');
 
+const BASE_PATH = '/app';
 const dist = join(__dirname, '..', 'dist');
+
+/**
+ * Names the layouts and the home screen in the page. Left to the router, each is fetched only once
+ * its parent has rendered, and React then holds the screen back behind its placeholder.
+ */
+async function loadHomeWithPage() {
+  const folder = '_expo/static/js/web';
+  const pagePath = join(dist, 'index.html');
+  const page = await readFile(pagePath, 'utf8');
+  const chunks = (await readdir(join(dist, folder))).filter((name) => !page.includes(name));
+  const sources = await Promise.all(chunks.map((name) => readFile(join(dist, folder, name))));
+  const home = chunks.filter((_, at) => sources[at].includes('RoleHome'));
+  const entry = `<script src="${BASE_PATH}/${folder}/index-`;
+  if (home.length !== 1 || !page.includes(entry)) {
+    throw new Error('The export has no single chunk for the home screen, or no entry script');
+  }
+  const tags = [...chunks.filter((name) => name.startsWith('_layout-')), ...home].map(
+    (name) => `<script src="${BASE_PATH}/${folder}/${name}" defer></script>`
+  );
+  await writeFile(pagePath, page.replace(entry, tags.join('') + entry));
+}
 
 async function writeServiceWorker() {
   const { warnings } = await generateSW({
@@ -35,10 +57,11 @@ async function compress(path) {
 }
 
 async function main() {
-  const env = { ...process.env, WEB_BASE_PATH: '/app' };
+  const env = { ...process.env, WEB_BASE_PATH: BASE_PATH };
   execSync('expo export --platform web', { env, stdio: 'inherit' });
   const decoder = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
   await copyFile(decoder, join(dist, 'zxing_reader.wasm'));
+  await loadHomeWithPage();
   await writeServiceWorker();
   if (process.env.QUICK_BUILD) return;
   const files = await readdir(dist, { recursive: true });
