@@ -11,7 +11,7 @@ import { costLineQuantity, costLineTitle } from '@after-sales/locales';
 import { mayWithdrawLine } from '@after-sales/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import {
   ChoiceField,
   ChoiceInput,
@@ -20,7 +20,6 @@ import {
   SwitchField,
   TextField,
 } from '@/components/forms';
-import { PhotoSlots } from '@/components/media';
 import { Button, confirm, FactRow, InlineError, Notice } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -37,6 +36,7 @@ import {
   type CostDraft,
   type CostKind,
 } from './cost-form.schema';
+import { ReceiptField } from './ReceiptField';
 import { useCostWrite } from './useCostWrite';
 import { useRateCard } from './useOrderLines';
 
@@ -219,21 +219,7 @@ export function CostSheet({
           }}
         />
       )}
-      {isReceipt && (
-        <Controller
-          control={control}
-          name="receiptKey"
-          render={({ field, fieldState }) => (
-            <PhotoSlots
-              max={1}
-              label={t('cost.receipt')}
-              value={field.value ? [field.value] : []}
-              onChange={([key = '']) => field.onChange(key)}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      )}
+      {isReceipt && <ReceiptField control={control} name="receiptKey" label={t('cost.receipt')} />}
       {!fromStore && !isOneReceipt && (
         <TextField
           control={control}

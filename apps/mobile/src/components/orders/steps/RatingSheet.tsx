@@ -1,8 +1,8 @@
 import { ratingInputSchema, ratingItems, type OrderSummary } from '@after-sales/contract';
 import { dotted } from '@after-sales/locales';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { FormSheet, TextField } from '@/components/forms';
+import { bound, type InputProps } from '@/components/forms/Field';
 import { toast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useOrderStep } from '@/hooks/useOrderStep';
@@ -13,6 +13,20 @@ interface RatingSheetProps {
   order: OrderSummary;
   onClose: () => void;
 }
+
+function RequiredStars({ label, value, onChange, error }: InputProps<number>): ReactElement {
+  const t = useT();
+  return (
+    <StarInput
+      label={label}
+      value={Number(value)}
+      onChange={onChange}
+      error={error && t('order.rate.choose')}
+    />
+  );
+}
+
+const StarsField = bound(RequiredStars);
 
 export function RatingSheet({ order, onClose }: RatingSheetProps): ReactElement {
   const t = useT();
@@ -35,19 +49,7 @@ export function RatingSheet({ order, onClose }: RatingSheetProps): ReactElement 
       onClose={onClose}
     >
       {ratingItems.map((item) => (
-        <Controller
-          key={item}
-          control={form.control}
-          name={item}
-          render={({ field, fieldState }) => (
-            <StarInput
-              label={t(`rating.${item}`)}
-              value={Number(field.value)}
-              onChange={field.onChange}
-              error={fieldState.error && t('order.rate.choose')}
-            />
-          )}
-        />
+        <StarsField key={item} control={form.control} name={item} label={t(`rating.${item}`)} />
       ))}
       <TextField
         optional
