@@ -15,6 +15,9 @@ export const constantLimit = (rows: number): Placeholder => sql.raw(String(rows)
 export const placeholdersFor = <Name extends string>(names: Name[]): Record<Name, Placeholder> =>
   Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as never;
 
+/** Callers choose variants, and each one kept costs memory here and on every connection. */
+const MAX_VARIANTS = 200;
+
 interface Statement<Result> {
   execute(values?: Record<string, unknown>): Promise<Result>;
   getQuery(): Query;
@@ -22,8 +25,8 @@ interface Statement<Result> {
 
 /**
  * For hot queries: the SQL is built once and the server plans it once. Values go in through
- * `sql.placeholder`. A query with a few shapes names each by a `variant`, which must be one of a
- * small set and decide the SQL alone. Keep searches out, since their best plan depends on the term.
+ * `sql.placeholder`. A query with a few shapes names each by a `variant`, which must decide the
+ * SQL alone. Keep searches out, since their best plan depends on the term.
  */
 export function prepared<Result, Variant = void>(
   build: (db: Db, variant: Variant) => { prepare(name: string): Statement<Result> }
@@ -36,6 +39,7 @@ export function prepared<Result, Variant = void>(
     let statement = statements.get(key);
     if (!statement) {
       statement = build(db, variant).prepare('');
+      if (statements.size >= MAX_VARIANTS) return statement.execute(values);
       const { sql: text } = statement.getQuery();
       if (!names.has(text)) names.set(text, `s${names.size}`);
       statements.set(key, statement);

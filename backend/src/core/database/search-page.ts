@@ -5,6 +5,8 @@ import type { Db } from './database';
 
 /** Up to this many matches are fetched through their index and sorted. */
 const FEW_MATCHES = 2000;
+/** With a higher limit the planner would sort the whole list instead of reading it in order. */
+const MAX_ROWS_READ = 20_000;
 
 interface Search<Item> {
   table: PgTable;
@@ -40,7 +42,8 @@ export async function searchPage<Item>(
 
   const expected = await expectedMatches(db, table, matching);
   if (expected > FEW_MATCHES) {
-    const upcoming = sql`select * from ${table} where ${where} ${sorted} limit ${expected}`;
+    const upcoming = sql`select * from ${table} where ${where} ${sorted}
+      limit ${Math.min(expected, MAX_ROWS_READ)}`;
     const page = await pageAmong(upcoming, matching);
     if (page.nextCursor) return page;
   }

@@ -2,12 +2,12 @@ import type { CostLine, costLineRoutes, OrderCosts, Page, RouteQuery } from '@af
 import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import type { Db } from '../../core/database/database';
-import { prepared } from '../../core/database/prepared';
 import { filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
+import { prepared } from '../../core/database/prepared';
 import { found } from '../../core/errors';
 import { customers } from '../customers/tables';
-import { matchingOrders, visibleOrders } from '../orders/service';
+import { fewMachinesOf, matchingOrders, visibleOrders } from '../orders/service';
 import { workOrders } from '../orders/tables';
 import { notesOf } from './notes';
 import { defaultPayerOf } from './payer';
@@ -57,6 +57,16 @@ function selectLines(db: Db, key = { sortKey: sql<string>`''`.as('sort_key') }) 
     .innerJoin(customers, eq(customers.id, workOrders.customerId));
 }
 
+/** Names the orders on which a new engineer can see any line. */
+async function shortcutFor(ctx: Context, actor: Actor): Promise<SQL | undefined> {
+  const machines = await fewMachinesOf(ctx, actor);
+  if (!machines) return undefined;
+  return sql`${costLines.workOrderId} = any(array(
+    select id from work_orders
+    where assignee_id = ${actor.id} or equipment_id = any(${sql.param(machines)})
+    union select work_order_id from cost_lines where created_by = ${actor.id}))`;
+}
+
 export async function listLines(
   ctx: Context,
   actor: Actor,
@@ -67,7 +77,9 @@ export async function listLines(
     .where(
       and(
         visibleLines(actor),
-        filterBy(costLines.workOrderId, query.workOrderId),
+        query.workOrderId
+          ? eq(costLines.workOrderId, query.workOrderId)
+          : await shortcutFor(ctx, actor),
         filterBy(costLines.partId, query.partId),
         filterBy(costLines.status, query.status),
         filterBy(costLines.category, query.category),

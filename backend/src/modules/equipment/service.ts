@@ -15,7 +15,7 @@ import { found } from '../../core/errors';
 import { createHook } from '../../core/hooks';
 import { randomToken } from '../../core/tokens';
 import { customers } from '../customers/tables';
-import { workOrders } from '../orders/tables';
+import { machinesVisitedBy } from '../orders/service';
 import { equipment } from './tables';
 
 /** Runs after machines were edited, in the same transaction. */
@@ -27,8 +27,7 @@ function visibleMachines(actor: Actor): SQL | undefined {
     eq(equipment.orgId, actor.orgId),
     actor.role === 'customer' ? sql`${equipment.customerId} = ${actor.customerId}` : undefined,
     actor.role === 'engineer'
-      ? sql`exists (select from ${workOrders} where ${workOrders.equipmentId} = ${equipment.id}
-          and ${workOrders.assigneeId} = ${actor.id})`
+      ? sql`${equipment.id} = any(array${machinesVisitedBy(actor.id)})`
       : undefined
   );
 }

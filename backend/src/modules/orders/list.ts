@@ -67,9 +67,21 @@ interface Shape extends Scope {
   rows: number;
 }
 
-const sorts = { createdAt: workOrders.createdAt, dueDate: DUE_DATE_ORDER };
+const PARTIES: FilterName[] = ['customerId', 'assigneeId', 'equipmentId'];
+
+/**
+ * One party's whole history is sorted on an expression that no index has. The planner would
+ * otherwise read everyone's orders by due date, to the end if the party has few.
+ */
+function dueDateOrderOf({ role, filters: given, statuses }: Shape): SQL {
+  const isOneParty =
+    role === 'engineer' || role === 'customer' || given.some((name) => PARTIES.includes(name));
+  const isHistory = statuses?.some((status) => ['settled', 'cancelled'].includes(status)) ?? true;
+  return isOneParty && isHistory ? sql`${DUE_DATE_ORDER} + 0` : DUE_DATE_ORDER;
+}
 
 function partsOf(shape: Shape) {
+  const sorts = { createdAt: workOrders.createdAt, dueDate: dueDateOrderOf(shape) };
   const position = shape.continues ? ([value('afterKey'), value('afterId')] as const) : undefined;
   const { key, order, after } = sortedBy(shape.sort, workOrders.id, sorts, position);
   // Statuses are spelled out, so that the planner sees how rare they are.

@@ -5,4 +5,4 @@ export { nextNumber, numberOfOrder } from './numbers';
 export { matchingOrders, orderNumberIn } from './search';
 export { costTotals, eventsForCustomer, readOrder, trackingUrlOf } from './read';
 export { mayReach, takeStep } from './steps';
-export { maySeeOrder, visibleOrders } from './visibility';
+export { fewMachinesOf, machinesVisitedBy, maySeeOrder, visibleOrders } from './visibility';

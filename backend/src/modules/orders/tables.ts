@@ -84,6 +84,9 @@ export const workOrders = pgTable(
     uniqueIndex('work_orders_number').on(table.orgId, sql`${table.number} text_pattern_ops`),
     index('work_orders_by_age').on(table.orgId, table.createdAt, table.id),
     index('work_orders_by_due_date').on(table.orgId, DUE_DATE_ORDER, table.id),
+    index('work_orders_current_by_due_date')
+      .on(table.orgId, DUE_DATE_ORDER, table.id)
+      .where(sql`${table.status} in ${OPEN_STATUSES} or ${table.status} in ${UNSETTLED_STATUSES}`),
     index('work_orders_by_status').on(table.orgId, table.status, table.createdAt, table.id),
     index('work_orders_by_machine').on(table.equipmentId, table.createdAt, table.id),
     index('work_orders_by_customer').on(table.customerId, table.createdAt, table.id),

@@ -24,6 +24,27 @@ export const viewerValues = ({ id, orgId, customerId }: Viewer) => ({
   viewerCustomerId: customerId,
 });
 
+/** The machines that an engineer was ever sent to, as a subquery. */
+export const machinesVisitedBy = (engineerId: unknown): SQL =>
+  sql`(select equipment_id from work_orders mine where mine.assignee_id = ${engineerId})`;
+
+const FEW_ORDERS = 200;
+
+/**
+ * The same for a new engineer, and nothing for anyone else. They see so little that a list would
+ * read its whole table to find it, unless their machines are named to it.
+ */
+export async function fewMachinesOf(ctx: Context, actor: Actor): Promise<string[] | undefined> {
+  if (actor.role !== 'engineer') return undefined;
+  const orders = await ctx.db
+    .select({ equipmentId: workOrders.equipmentId })
+    .from(workOrders)
+    .where(eq(workOrders.assigneeId, actor.id))
+    .limit(FEW_ORDERS + 1);
+  if (orders.length > FEW_ORDERS) return undefined;
+  return orders.flatMap(({ equipmentId }) => equipmentId ?? []);
+}
+
 /**
  * The condition on `work_orders` for what a user may see: the office everything, customers their
  * own orders, and engineers theirs and the closed ones of machines that they were sent to.
@@ -34,8 +55,8 @@ export function visibleOrders({ role, id, orgId, customerId }: Viewer): SQL {
     return sql`${inOrganisation} and ${workOrders.customerId} = ${customerId}`;
   if (role !== 'engineer') return inOrganisation;
   return sql`${inOrganisation} and (${workOrders.assigneeId} = ${id}
-    or ${workOrders.status} not in ${OPEN_STATUSES} and exists (select from ${workOrders} mine
-      where mine.equipment_id = ${workOrders.equipmentId} and mine.assignee_id = ${id}))`;
+    or ${workOrders.status} not in ${OPEN_STATUSES} 
+      and ${workOrders.equipmentId} in ${machinesVisitedBy(id)})`;
 }
 
 export async function maySeeOrder(ctx: Context, actor: Actor, id: string): Promise<boolean> {

@@ -13,8 +13,12 @@ import { filterBy, hasWords } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { searchPage } from '../../core/database/search-page';
 import { found } from '../../core/errors';
-import { orderNumberIn, type OrderActor } from '../orders/service';
-import { workOrders } from '../orders/tables';
+import {
+  fewMachinesOf,
+  machinesVisitedBy,
+  orderNumberIn,
+  type OrderActor,
+} from '../orders/service';
 import { annexesIn, customersCopyOf } from './copies';
 import { recordAnnexes, records } from './tables';
 
@@ -41,28 +45,12 @@ export function visibleRecords({ role, id, orgId, customerId }: OrderActor): SQL
     eq(records.orgId, orgId),
     role === 'customer' ? sql`${records.customerId} = ${customerId}` : undefined,
     role === 'engineer'
-      ? sql`(${records.engineerId} = ${id} or exists (select from ${workOrders} mine
-          where mine.equipment_id = ${records.equipmentId} and mine.assignee_id = ${id}))`
+      ? sql`(${records.engineerId} = ${id} or ${records.equipmentId} in ${machinesVisitedBy(id)})`
       : undefined
   );
 }
 
 type ListQuery = RouteQuery<typeof recordRoutes.list>;
-
-const FEW_ORDERS = 200;
-
-/** A new engineer sees so few records that only naming their machines lets an index find them. */
-async function shortcutFor(ctx: Context, { role, id }: Actor): Promise<SQL | undefined> {
-  if (role !== 'engineer') return undefined;
-  const orders = await ctx.db
-    .select({ equipmentId: workOrders.equipmentId })
-    .from(workOrders)
-    .where(eq(workOrders.assigneeId, id))
-    .limit(FEW_ORDERS + 1);
-  if (orders.length > FEW_ORDERS) return undefined;
-  const machineIds = orders.flatMap(({ equipmentId }) => equipmentId ?? []);
-  return or(eq(records.engineerId, id), inArray(records.equipmentId, machineIds));
-}
 
 function filtersOf(actor: Actor, query: ListQuery): SQL | undefined {
   const { from, to } = query;
@@ -84,7 +72,10 @@ export async function listRecords(
   actor: Actor,
   query: ListQuery
 ): Promise<Page<RecordSummary>> {
-  const filters = and(filtersOf(actor, query), await shortcutFor(ctx, actor));
+  const machines = await fewMachinesOf(ctx, actor);
+  const shortcut =
+    machines && or(eq(records.engineerId, actor.id), inArray(records.equipmentId, machines));
+  const filters = and(filtersOf(actor, query), shortcut);
   const page = keyset(query, records.id, { completedAt: records.completedAt });
   const where = and(filters, page.after);
   const pageOf = async (condition: SQL | undefined) =>

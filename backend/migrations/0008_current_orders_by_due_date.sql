@@ -1,0 +1,1 @@
+CREATE INDEX "work_orders_current_by_due_date" ON "work_orders" USING btree ("org_id",coalesce(due_date, 'infinity'),"id") WHERE "work_orders"."status" in ('new', 'dispatched', 'accepted', 'on_site', 'in_progress') or "work_orders"."status" in ('completed', 'rated');
