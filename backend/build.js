@@ -1,4 +1,4 @@
-// Bundles the command line, the worker threads and the public pages' scripts into dist/.
+// Bundles the command line, the workers and the public pages' scripts into dist/.
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';

@@ -6,7 +6,7 @@ import { openPGlite } from '../core/database/durable-pglite';
 import { builtFile } from '../paths';
 import { templateFile } from './template';
 
-/** Worker threads and the command line run from the bundle, also in tests. */
+/** Workers and the command line run from the bundle, also in tests. */
 export default async function prepareTests(): Promise<void> {
   execFileSync(process.execPath, [builtFile('../build.js')], { stdio: 'inherit' });
   if (existsSync(templateFile)) return;

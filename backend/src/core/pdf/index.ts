@@ -4,7 +4,7 @@ import type render from './pdf.worker';
 
 export * from './document';
 
-/** Draws an A4 PDF on a worker thread. */
+/** Draws an A4 PDF in a job process. */
 export function renderPdf(ctx: Context, document: PrintDocument): Promise<Uint8Array> {
   return ctx.workers.run<typeof render>('pdf', { document, settings: ctx.settings });
 }
