@@ -1,5 +1,5 @@
 import { testPhoto } from '@after-sales/backend/testing';
-import { mediaRoutes, orderRoutes, PHOTO_MAX_BYTES } from '@after-sales/contract';
+import { mediaRoutes, orderRoutes, partRoutes, PHOTO_MAX_BYTES } from '@after-sales/contract';
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, phone, test } from './fixtures';
@@ -169,6 +169,22 @@ test('two tabs share the queue, which outlasts an expired sign-in and a second u
   await signInAs(company.engineer);
   await expect.poll(statusOf(company, order)).toBe('on_site');
   expect((await onServer(company, order)).events).toHaveLength(4);
+});
+
+test('orders and parts are searched with no network', async ({ company, open }) => {
+  const wanted = await company.addOrder('dispatched', { description: 'Turret will not index' });
+  await company.addOrder('accepted');
+  for (const name of ['Rod seal', 'Belt'])
+    await company.storekeeper.call(partRoutes.create, {
+      body: { code: name, name, stock: 7, unitPrice: '1' },
+    });
+  const page = await leaveTheOffice(open, company.engineer);
+
+  await page.goto('/app/orders?q=turret');
+  await expect(page.getByRole('link', { name: /WO-/ })).toHaveText([new RegExp(wanted.number)]);
+  await page.goto('/app/parts?q=seal');
+  await page.getByRole('link', { name: /7 pcs/ }).click();
+  await expect(page.getByRole('heading', { name: 'Rod seal' })).toBeVisible();
 });
 
 test('a dispatch reaches the running app and its inbox', async ({ company, open }) => {

@@ -110,6 +110,9 @@ test('a fault and a document are added, found and deleted', async ({ company, op
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('link', { name: /Cabinet layout wiring · VMC-850/ }).click();
   await expect(page.getByRole('img', { name: 'Cabinet layout' })).toBeVisible();
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.goBack();
   await page.getByRole('button', { name: 'Edit Cabinet layout' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();

@@ -60,3 +60,17 @@ test('a wrong code is a field error, a silent server offers retry, and the link 
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText(order.number).first()).toBeVisible();
 });
+
+test('with the server away, sign-in says so once and offers retry', async ({ open }) => {
+  const page = await open(null, 'about:blank');
+  await page.route('**/auth/*', (route) => route.abort());
+  await page.goto('/app/');
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached.');
+  await page.getByLabel('E-mail').fill('ada@example.com');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeHidden();
+  await expect(page.getByRole('alert')).toHaveCount(1);
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByLabel('One-time code')).toBeVisible();
+});

@@ -23,6 +23,7 @@ export const commonMessages = {
   'common.removeNamed': ['Remove {{name}}', '移除{{name}}'],
   'common.clearNamed': ['Clear {{name}}', '清除{{name}}'],
   'common.clearSearch': ['Clear the text', '清除输入'],
+  'common.stillLoading': ['Still loading…', '仍在加载…'],
   'common.loading': ['Loading', '加载中'],
   'common.loadMore': ['Show more', '显示更多'],
   'common.notFound': ['Not found', '未找到'],

@@ -73,7 +73,7 @@ export const partMessages = {
   'parts.part': ['Part', '配件'],
   'parts.code': ['Code', '编码'],
   'parts.category': ['Category', '分类'],
-  'parts.parent': ['Inside', '上级分类'],
+  'parts.parent': ['Parent category', '上级分类'],
   'parts.unit': ['Unit', '单位'],
   'parts.pieces': ['pcs', '件'],
   'parts.unitPrice': ['Unit price', '单价'],

@@ -9,10 +9,12 @@ import { startSession } from '@/stores/session.store';
 
 interface StepProps {
   email: string;
+  /** Gives way to the form's own error, which would say the same. */
+  serverProblem: ReactElement;
   onOtherStep: (email: string, asked: boolean) => void;
 }
 
-function AskForCode({ email, onOtherStep }: StepProps): ReactElement {
+function AskForCode({ email, serverProblem, onOtherStep }: StepProps): ReactElement {
   const t = useT();
   const form = useApiForm({
     schema: authRoutes.requestCode.body,
@@ -22,6 +24,7 @@ function AskForCode({ email, onOtherStep }: StepProps): ReactElement {
   });
   return (
     <>
+      {!form.error && serverProblem}
       <TextField
         control={form.control}
         name="email"
@@ -40,7 +43,7 @@ function AskForCode({ email, onOtherStep }: StepProps): ReactElement {
   );
 }
 
-function EnterCode({ email, onOtherStep }: StepProps): ReactElement {
+function EnterCode({ email, serverProblem, onOtherStep }: StepProps): ReactElement {
   const t = useT();
   const form = useApiForm({
     schema: signInInputSchema,
@@ -49,6 +52,7 @@ function EnterCode({ email, onOtherStep }: StepProps): ReactElement {
   });
   return (
     <>
+      {!form.error && serverProblem}
       <TextField control={form.control} name="email" keypad="email" label={t('field.email')} />
       <TextField
         control={form.control}
@@ -70,7 +74,10 @@ function EnterCode({ email, onOtherStep }: StepProps): ReactElement {
   );
 }
 
-export function CodeSignIn({ sendsMail }: { sendsMail: boolean }): ReactElement {
+export function CodeSignIn({
+  sendsMail,
+  serverProblem,
+}: Pick<StepProps, 'serverProblem'> & { sendsMail: boolean }): ReactElement {
   const t = useT();
   const [{ email, asked, entering }, setStep] = useState({
     email: '',
@@ -79,6 +86,7 @@ export function CodeSignIn({ sendsMail }: { sendsMail: boolean }): ReactElement 
   });
   const step: StepProps = {
     email,
+    serverProblem,
     onOtherStep: (email, asked) => setStep({ email, asked, entering: !entering }),
   };
   return (

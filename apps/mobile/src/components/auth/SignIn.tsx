@@ -22,8 +22,10 @@ function WaysIn(): ReactElement {
   if (status?.demo) return <DemoSignIn />;
   return (
     <>
-      <InlineError error={error} onRetry={refetch} />
-      <CodeSignIn sendsMail={status?.sendsMail ?? true} />
+      <CodeSignIn
+        sendsMail={status?.sendsMail ?? true}
+        serverProblem={<InlineError error={error} onRetry={refetch} />}
+      />
       <PasskeySignIn />
     </>
   );

@@ -16,6 +16,8 @@ interface Choices<R extends ListRoute> {
   query?: Record<string, string | number | boolean | undefined>;
   /** The device's own copy of the choices, searched here instead of on the server. */
   kept?: QueryProgress & { data: unknown; items: ListItem<R>[] };
+  /** Leaves out choices that would be refused. */
+  offers?: (item: ListItem<R>) => boolean;
   describe: (item: ListItem<R>) => { title: string; hint?: string | null };
 }
 
@@ -33,6 +35,7 @@ export function PickerList<R extends ListRoute>({
   route,
   query,
   kept,
+  offers = () => true,
   describe,
   label,
   onPick,
@@ -44,7 +47,7 @@ export function PickerList<R extends ListRoute>({
   const [keptLimit, setKeptLimit] = useState(PAGE_SIZE);
   const matches = kept?.items.filter((item) => hasWords(Object.values(describe(item)), q));
   const list = kept ?? fetched;
-  const items = matches?.slice(0, keptLimit) ?? fetched.items;
+  const items = (matches?.slice(0, keptLimit) ?? fetched.items).filter(offers);
   const hasMore = matches ? matches.length > keptLimit : fetched.hasNextPage;
   const showMore = (): void =>
     kept ? setKeptLimit(keptLimit + PAGE_SIZE) : void fetched.fetchNextPage();

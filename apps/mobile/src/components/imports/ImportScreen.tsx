@@ -87,12 +87,14 @@ function ImportFlow({ kind, kinds }: { kind: ImportKind; kinds: ImportKind[] }):
         )
       }
     >
-      <SegmentedTabs
-        label={t('import.what')}
-        tabs={kinds.map((value) => ({ value, label: t(`import.kind.${value}`) }))}
-        value={kind}
-        onChange={(value) => router.setParams({ kind: value })}
-      />
+      {kinds.length > 1 && (
+        <SegmentedTabs
+          label={t('import.what')}
+          tabs={kinds.map((value) => ({ value, label: t(`import.kind.${value}`) }))}
+          value={kind}
+          onChange={(value) => router.setParams({ kind: value })}
+        />
+      )}
       <FileCard kind={kind} work={work} />
       <InlineError error={error} onRetry={typeof error === 'string' ? undefined : work.preview} />
       {busy && !report && <Skeleton rows={2} />}

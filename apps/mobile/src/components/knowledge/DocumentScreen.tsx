@@ -1,10 +1,11 @@
 import { documentRoutes, mediaRoutes, type LibraryDocument } from '@after-sales/contract';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { QueryState } from '@/components/common/QueryState';
 import { Screen } from '@/components/common/Screen';
+import { PhotoViewer } from '@/components/media/PhotoViewer';
 import { StoredImage } from '@/components/media/StoredImage';
-import { IconButton, toast } from '@/components/ui';
+import { IconButton, toast, Touchable } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useImageUri } from '@/hooks/useImageUri';
 import { useT } from '@/hooks/useT';
@@ -13,11 +14,40 @@ import { shareServerFile } from '@/lib/files';
 import { isPdf } from './library-parts';
 import { PdfView } from './PdfView';
 
-function StoredPdf({ fileKey, title }: LibraryDocument): ReactElement {
+function StoredPdf({
+  fileKey,
+  title,
+  onSave,
+}: LibraryDocument & { onSave: () => void }): ReactElement {
   return (
     <QueryState query={useImageUri(fileKey, false)}>
-      {(uri) => <PdfView uri={uri} title={title} />}
+      {(uri) => <PdfView uri={uri} title={title} onSave={onSave} />}
     </QueryState>
+  );
+}
+
+function StoredPicture({ fileKey, title }: LibraryDocument): ReactElement {
+  const t = useT();
+  const [enlarged, setEnlarged] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('photo.zoomIn')}
+        hoverStyle={{}}
+        style={{ flex: 1 }}
+        onPress={() => setEnlarged(true)}
+      >
+        <StoredImage fileKey={fileKey} label={title} />
+      </Touchable>
+      {enlarged && (
+        <PhotoViewer
+          startsZoomed
+          album={[fileKey]}
+          first={fileKey}
+          onClose={() => setEnlarged(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -50,9 +80,9 @@ export function DocumentScreen(): ReactElement {
       <QueryState query={query}>
         {(shown) =>
           isPdf(shown) ? (
-            <StoredPdf {...shown} />
+            <StoredPdf {...shown} onSave={() => void share(shown)} />
           ) : (
-            <StoredImage fileKey={shown.fileKey} label={shown.title} />
+            <StoredPicture {...shown} />
           )
         }
       </QueryState>

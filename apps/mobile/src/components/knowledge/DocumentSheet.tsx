@@ -8,6 +8,7 @@ import {
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { ReactElement } from 'react';
 import { FormSheet, TagsField, TextField } from '@/components/forms';
+import { toast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useT } from '@/hooks/useT';
 import { api, ApiError, apiUpload } from '@/lib/api';
@@ -36,6 +37,7 @@ export function DocumentSheet({
         const { fileKey } = await apiUpload(mediaRoutes.upload, { query: { id } }, subject);
         await api(documentRoutes.create, { body: { ...body, id, fileKey } });
       }
+      toast(t('common.saved'));
       onClose();
     },
   });

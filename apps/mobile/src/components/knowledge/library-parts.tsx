@@ -1,6 +1,6 @@
 import type { documentRoutes, faultEntryRoutes, LibraryDocument } from '@after-sales/contract';
 import type { ReactElement } from 'react';
-import { Badge, Button, confirm, InlineError, Row } from '@/components/ui';
+import { Badge, Button, confirm, InlineError, Row, toast } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useT } from '@/hooks/useT';
 
@@ -8,6 +8,13 @@ export interface LibraryProps {
   tabs: ReactElement;
   q: string | undefined;
   onSearch: (typed: string) => void;
+}
+
+export interface PdfViewProps {
+  uri: string;
+  title: string;
+  /** The way out for a browser that has no viewer. */
+  onSave: () => void;
 }
 
 export const isPdf = ({ mime }: LibraryDocument): boolean => mime === 'application/pdf';
@@ -32,10 +39,14 @@ interface DeleteButtonProps {
 export function DeleteButton({ route, id, onDeleted }: DeleteButtonProps): ReactElement {
   const t = useT();
   const removal = useApiMutation(route);
+  const onSuccess = (): void => {
+    toast(t('common.deleted'));
+    onDeleted();
+  };
   async function remove(): Promise<void> {
     const question = { title: t('knowledge.deleteTitle'), message: t('knowledge.deleteMessage') };
     if (await confirm({ ...question, confirmLabel: t('common.delete'), danger: true })) {
-      removal.mutate({ params: { id } }, { onSuccess: onDeleted });
+      removal.mutate({ params: { id } }, { onSuccess });
     }
   }
   return (

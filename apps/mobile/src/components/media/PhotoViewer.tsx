@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row, Text } from '@/components/ui';
@@ -10,21 +10,35 @@ import { StoredImage } from './StoredImage';
 interface PhotoViewerProps {
   album: readonly string[];
   first: string;
+  startsZoomed?: boolean;
   onClose: () => void;
 }
 
 const ZOOM = 2.5;
 const BAR_HEIGHT = sizes.target + 2 * space.sm;
 
-export function PhotoViewer({ album, first, onClose }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({
+  album,
+  first,
+  startsZoomed = false,
+  onClose,
+}: PhotoViewerProps): ReactElement {
   const t = useT();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [index, setIndex] = useState(album.indexOf(first));
-  const [zoomed, setZoomed] = useState(false);
+  const [zoomed, setZoomed] = useState(startsZoomed);
   const title = t('photo.position', { number: index + 1, total: album.length });
   const turn = (by: number): void => setIndex((index + by + album.length) % album.length);
   const scale = zoomed ? ZOOM : 1;
+  const room = height - top - bottom - BAR_HEIGHT;
+  const down = useRef<ScrollView>(null);
+  const across = useRef<ScrollView>(null);
+  // A photo of another shape than the screen leaves the corners empty, so zoom in on the middle.
+  function centre(): void {
+    down.current?.scrollTo({ y: (room * (scale - 1)) / 2, animated: false });
+    across.current?.scrollTo({ x: (width * (scale - 1)) / 2, animated: false });
+  }
 
   return (
     <Overlay label={title} onClose={onClose} style={undefined}>
@@ -50,11 +64,9 @@ export function PhotoViewer({ album, first, onClose }: PhotoViewerProps): ReactE
           />
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView>
-          <ScrollView horizontal nestedScrollEnabled>
-            <View
-              style={{ width: width * scale, height: (height - top - bottom - BAR_HEIGHT) * scale }}
-            >
+        <ScrollView ref={down} onContentSizeChange={centre}>
+          <ScrollView ref={across} horizontal nestedScrollEnabled onContentSizeChange={centre}>
+            <View style={{ width: width * scale, height: room * scale }}>
               <StoredImage fileKey={album[index] ?? first} label={title} />
             </View>
           </ScrollView>

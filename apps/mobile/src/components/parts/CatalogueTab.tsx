@@ -8,7 +8,9 @@ import { useCan } from '@/hooks/useCan';
 import { useFormats } from '@/hooks/useFormats';
 import { useT } from '@/hooks/useT';
 import { sortOf, useUrlFilters } from '@/hooks/useUrlFilters';
+import { hasWords } from '@/lib/text-search';
 import { PartCard, StockBadge } from './PartCard';
+import { useKeptParts } from './useKeptParts';
 
 export function CatalogueTab(): ReactElement {
   const t = useT();
@@ -18,7 +20,14 @@ export function CatalogueTab(): ReactElement {
   const { q, categoryId = '' } = filters;
   const low = filters.low ? true : undefined;
   const sort = sortOf(['code', 'name', 'stock', 'unitPrice'], filters.sort) ?? 'code';
-  const list = useApiList(partRoutes.list, { query: { q, categoryId, low, sort } });
+  const fetched = useApiList(partRoutes.list, { query: { q, categoryId, low, sort } });
+  const kept = useKeptParts()?.filter(
+    (part) =>
+      hasWords([part.code, part.name], q ?? '') &&
+      (!low || part.low) &&
+      (!categoryId || part.categoryId === categoryId)
+  );
+  const list = kept ? { data: kept, items: kept, error: null, refetch: fetched.refetch } : fetched;
   const category = useApiQuery(
     partCategoryRoutes.get,
     { params: { id: categoryId } },
@@ -52,8 +61,13 @@ export function CatalogueTab(): ReactElement {
       card={(part) => <PartCard part={part} />}
       columns={[
         { title: t('parts.code'), sort: 'code', mono: true, cell: ({ code }) => code },
-        { title: t('field.name'), sort: 'name', flex: 3, cell: ({ name }) => name },
-        { title: t('parts.category'), minor: true, cell: ({ categoryName }) => categoryName },
+        { title: t('field.name'), sort: 'name', flex: 2.5, cell: ({ name }) => name },
+        {
+          title: t('parts.category'),
+          minor: true,
+          flex: 1.5,
+          cell: ({ categoryName }) => categoryName,
+        },
         {
           title: t('parts.unitPrice'),
           sort: 'unitPrice',
@@ -69,7 +83,7 @@ export function CatalogueTab(): ReactElement {
         { title: t('field.status'), width: 110, cell: (part) => <StockBadge part={part} /> },
       ]}
       href={({ id }) => `/parts/${id}`}
-      sorting={{ value: sort, onChange: (next) => setFilters({ sort: next }) }}
+      sorting={kept ? undefined : { value: sort, onChange: (next) => setFilters({ sort: next }) }}
       empty={{
         icon: 'cube-outline',
         title: t('parts.empty'),

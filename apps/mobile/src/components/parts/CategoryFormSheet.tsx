@@ -71,6 +71,7 @@ export function CategoryFormSheet({
         control={form.control}
         name="parentId"
         label={t('parts.parent')}
+        moving={category}
         valueLabel={category?.path.slice(0, -(CATEGORY_SEPARATOR + category.name).length)}
       />
       {category && <DeleteCategory category={category} onDeleted={sheet.onClose} />}

@@ -13,6 +13,7 @@ import { PartFormSheet } from './PartFormSheet';
 import { RequestFormSheet } from './RequestFormSheet';
 import { StockLedger } from './StockLedger';
 import { StockMoveSheet, type MoveReason } from './StockMoveSheet';
+import { useKeptParts } from './useKeptParts';
 
 function PartDetail({ part }: { part: Part }): ReactElement {
   const t = useT();
@@ -77,10 +78,12 @@ function PartDetail({ part }: { part: Part }): ReactElement {
 }
 
 export function PartScreen({ id }: { id: string }): ReactElement {
+  const query = useApiQuery(partRoutes.get, { params: { id } });
+  const kept = useKeptParts()?.find((part) => part.id === id);
   return (
     <RecordScreen
       list="parts"
-      query={useApiQuery(partRoutes.get, { params: { id } })}
+      query={{ ...query, data: query.data ?? kept }}
       heading={({ code }) => ({ title: code })}
       form={
         useCan()('part.edit') &&
