@@ -65,6 +65,7 @@ test('one order goes from the report page to its rating', async ({ company, open
       .getByRole('radio', { name: '5 stars' })
       .check();
   }
+  await operator.getByLabel('Comment').fill('Running again by noon');
   await button(operator, 'Send rating').click();
   await expect(statusOn(engineer)).toHaveText('Rated');
 
@@ -72,7 +73,7 @@ test('one order goes from the report page to its rating', async ({ company, open
     source: 'qr',
     signatureKey: expect.any(String),
     signerName: 'Lin Wei',
-    rating: { quality: 5, via: 'link' },
+    rating: { quality: 5, comment: 'Running again by noon', via: 'link' },
     events: [
       { kind: 'created' },
       { kind: 'dispatched', assigneeName: 'Eli Engineer' },
@@ -144,8 +145,9 @@ test('a signed-in customer is asked to rate, and must give all three items', asy
   await button(page, 'Send rating').click();
   await expect(page.getByText('Choose 1 to 5 stars.')).toBeVisible();
   await stars('Attitude').click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill('服务很好');
   await button(page, 'Send rating').click();
   await expect(page.getByText('Waiting for your rating')).toBeHidden();
   const { rating } = await company.dispatcher.call(orderRoutes.get, { params: order });
-  expect(rating).toMatchObject({ attitude: 4, via: 'account' });
+  expect(rating).toMatchObject({ attitude: 4, comment: '服务很好', via: 'account' });
 });

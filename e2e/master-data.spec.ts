@@ -135,7 +135,7 @@ for (const timezoneId of ['Asia/Shanghai', 'Pacific/Pitcairn']) {
   });
 }
 
-test('an engineer with orders is deactivated instead, and the orders are offered', async ({
+test('an engineer with orders is deactivated instead, and one with none is deleted', async ({
   company,
   open,
 }) => {
@@ -149,6 +149,15 @@ test('an engineer with orders is deactivated instead, and the orders are offered
   await shown(page, 'These orders need someone else');
   await page.getByRole('link', { name: order.number }).click();
   await expect(page).toHaveURL(new RegExp(order.id));
+
+  await company.addUser('engineer', 'Never Sent');
+  await page.goto('/app/staff');
+  await page.getByRole('link', { name: 'Never Sent' }).click();
+  await press(page, 'Delete');
+  await shown(page, 'Delete Never Sent?');
+  await press(page, 'Delete');
+  await shown(page, 'Sam Storekeeper');
+  await expect(page.getByText('Never Sent')).toHaveCount(0);
 });
 
 test('a file is re-mapped, questioned, corrected, imported and exported', async ({

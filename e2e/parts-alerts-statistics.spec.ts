@@ -105,7 +105,8 @@ test('the storekeeper keeps the catalogue and cannot issue what is not there', a
   await expect(page.getByText('Balance 9')).toBeVisible();
 
   await company.engineer.call(partRequestRoutes.create, { body });
-  await button(page, 'Approve').click();
+  const dispatcher = await open(company.dispatcher, '/app/parts?tab=requests', desk);
+  await button(dispatcher, 'Approve').click();
   await expect(group(page, 'Rod seal')).toContainText('Approved');
   await button(page, 'Reject').click();
   await field(page, 'Reason').fill('Asked twice');

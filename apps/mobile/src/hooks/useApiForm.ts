@@ -1,8 +1,8 @@
 import { describeIssues } from '@after-sales/locales';
+import { toNestErrors } from '@hookform/resolvers';
 import { useRef, useState } from 'react';
 import {
   get,
-  set,
   useForm,
   type DefaultValues,
   type FieldErrors,
@@ -52,15 +52,14 @@ export function useApiForm<Input extends FieldValues, Output>({
   const [error, setError] = useState<unknown>();
   const form = useForm<Input, unknown, Output>({
     defaultValues,
-    resolver(values) {
+    resolver(values, _, options) {
       const parsed = schema.safeParse(values, { reportInput: true });
       if (parsed.success) return { values: parsed.data, errors: {} };
-      const errors: FieldErrors<Input> = {};
-      for (const [path, message] of Object.entries(describeIssues(parsed.error.issues, t))) {
+      const errors = Object.entries(describeIssues(parsed.error.issues, t)).map(
         // Not `root`, which react-hook-form discards before it decides to submit.
-        set(errors, path || 'wholeForm', { type: 'invalid', message });
-      }
-      return { values: {}, errors };
+        ([path, message]) => [path || 'wholeForm', { type: 'invalid', message }] as const
+      );
+      return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
     },
   });
 

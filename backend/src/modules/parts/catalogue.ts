@@ -65,7 +65,9 @@ export function createPart(
     if (created && stock) {
       await moveStock(ctx, actor, [{ partId: id, delta: stock, reason: 'receive' }]);
     }
-    return getPart(ctx, actor, id);
+    const part = await getPart(ctx, actor, id);
+    if (created && part.low && part.minStock > 0) await noticeOfLowStock(ctx, actor.orgId, [part]);
+    return part;
   });
 }
 

@@ -213,6 +213,9 @@ test('low stock is told once per crossing', async () => {
   expect(await told()).toBe(3);
   const low = await storekeeper.call(partRoutes.list, { query: { low: true, q: part.code } });
   expect(low.items).toMatchObject([{ id: part.id, low: true }]);
+
+  const lowFromTheStart = await addPart({ stock: 1, minStock: 2 });
+  expect(await noticesAbout(storekeeper, lowFromTheStart)).toHaveLength(1);
 });
 
 test('cancelling an order rejects its open requests and takes no new ones', async () => {
