@@ -2,8 +2,8 @@ import type { Page, RouteQuery, settlementRoutes, Statement } from '@after-sales
 import { approvedOf, totalsOf } from '@after-sales/rules';
 import { and, eq, getTableColumns, like } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
-import { insertAhead } from '../../core/database/insert-ahead';
 import { filterBy } from '../../core/database/filters';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { keyset } from '../../core/database/keyset';
 import { found } from '../../core/errors';
 import { newId } from '../../core/tokens';

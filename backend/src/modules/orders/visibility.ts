@@ -55,7 +55,7 @@ export function visibleOrders({ role, id, orgId, customerId }: Viewer): SQL {
     return sql`${inOrganisation} and ${workOrders.customerId} = ${customerId}`;
   if (role !== 'engineer') return inOrganisation;
   return sql`${inOrganisation} and (${workOrders.assigneeId} = ${id}
-    or ${workOrders.status} not in ${OPEN_STATUSES} 
+    or ${workOrders.status} not in ${OPEN_STATUSES}
       and ${workOrders.equipmentId} in ${machinesVisitedBy(id)})`;
 }
 

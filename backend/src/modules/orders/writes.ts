@@ -1,8 +1,8 @@
 import { officeRoles } from '@after-sales/rules';
 import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { insertAhead } from '../../core/database/insert-ahead';
 import { wordsOf } from '../../core/database/filters';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { placeholdersFor, prepared } from '../../core/database/prepared';
 import { found } from '../../core/errors';
 import { newId } from '../../core/tokens';

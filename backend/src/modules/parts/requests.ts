@@ -7,8 +7,8 @@ import {
 import { can } from '@after-sales/rules';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
-import { prepared } from '../../core/database/prepared';
 import { insertOnce, ownedRow } from '../../core/database/owned-rows';
+import { prepared } from '../../core/database/prepared';
 import { found, invalidField, Refusal } from '../../core/errors';
 import { chargeIssuedPart, creditReturnedPart } from '../costs/service';
 import { lockOrder, markChanged, mayReach, type StepTaken } from '../orders/service';

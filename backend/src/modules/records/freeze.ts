@@ -9,8 +9,8 @@ import {
 } from '@after-sales/rules';
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { insertAhead } from '../../core/database/insert-ahead';
 import { wordsOf } from '../../core/database/filters';
+import { insertAhead } from '../../core/database/insert-ahead';
 import { mediaFiles } from '../media/tables';
 import { readOrder, type OrderActor } from '../orders/service';
 import { getOrganisation } from '../organisation/service';
