@@ -44,10 +44,10 @@ function catchUpOnScreen(): void {
   catchUp();
 }
 
-function followQueue({ data, files, sender }: Workspace, afterSending: () => void): void {
+function followQueue({ data, files, sender }: Workspace): void {
   tidyUp(data, files).catch(ignore);
   sender.status.subscribe(({ sending, failure }, before) => {
-    if (before.sending && !sending && !failure) afterSending();
+    if (before.sending && !sending && !failure) void refreshEverything();
   });
 }
 
@@ -62,7 +62,7 @@ export function startDataLayer(): () => void {
     onReconnect(catchUpOnScreen),
     useWorkspaceStore.subscribe(({ workspace }, before) => {
       if (!workspace || workspace === before.workspace) return;
-      followQueue(workspace, () => void refreshEverything());
+      followQueue(workspace);
       void syncNow();
     }),
     useSessionStore.subscribe(({ session }, { session: previous, expired }) => {
@@ -73,6 +73,8 @@ export function startDataLayer(): () => void {
       else catchUp();
     }),
   ];
+  const { workspace } = useWorkspaceStore.getState();
+  if (workspace) followQueue(workspace);
   catchUp();
   return () => stops.forEach((stop) => stop());
 }
