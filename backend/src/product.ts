@@ -2,7 +2,7 @@ import type { Route } from '@after-sales/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from './core/config';
 import type { Context } from './core/context';
-import { databaseSourceOf, openDatabase, type DatabaseSource } from './core/database/database';
+import { databaseSourceOf, openDatabase, type Database } from './core/database/database';
 import { migrate } from './core/database/migrate';
 import { scheduleUpkeep } from './core/database/upkeep';
 import { createRouter, type Module } from './core/http/router';
@@ -18,7 +18,7 @@ import { publicPagesModule } from './public-pages/routes';
 export interface ProductOptions {
   settings: Settings;
   /** By default, what the settings name. */
-  database?: DatabaseSource;
+  database?: Database;
   now?: () => Date;
   print?: (line: string) => void;
   /** The demo's one-tap sign-in. No other way of starting passes it. */
@@ -37,7 +37,7 @@ export interface Product {
 /** Puts the whole product together. Jobs run only after `ctx.jobs.start()`. */
 export async function createProduct(options: ProductOptions): Promise<Product> {
   const { settings, demoModule } = options;
-  const database = openDatabase(options.database ?? databaseSourceOf(settings));
+  const database = options.database ?? openDatabase(databaseSourceOf(settings));
   const [server] = await Promise.all([createServer(settings), migrate(database)]).catch(
     async (error: unknown) => {
       await database.closeDatabase();

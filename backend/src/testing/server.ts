@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { readSettings } from '../core/config';
-import type { DatabaseSource } from '../core/database/database';
+import { openDatabase } from '../core/database/database';
 import { newId } from '../core/tokens';
 import { createProduct, type Product } from '../product';
 import { createClient, type Client } from './client';
@@ -41,9 +41,9 @@ export async function startServer(env: Record<string, string> = {}): Promise<Tes
   const dataDir = await mkdtemp(join(tmpdir(), 'after-sales-'));
   const serverUrl = process.env.TEST_DATABASE_URL;
   const external = serverUrl ? await createTestDatabase(serverUrl) : undefined;
-  const database: DatabaseSource = external
-    ? { url: external.url }
-    : { template: new Blob([await readFile(templateFile)]) };
+  const database = openDatabase(
+    external ? { url: external.url } : { template: new Blob([await readFile(templateFile)]) }
+  );
 
   let offsetMs = 0;
   const printed: string[] = [];
