@@ -2,6 +2,7 @@ import type { Page } from '@after-sales/contract';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
+import type { Match } from './referring';
 
 /** Up to this many matches are fetched through their index and sorted. */
 const FEW_MATCHES = 2000;
@@ -10,7 +11,7 @@ const MAX_ROWS_READ = 20_000;
 
 interface Search<Item> {
   table: PgTable;
-  matching: SQL;
+  matching: Match;
   /** The list's other conditions and its order, on that table alone. */
   where: SQL | undefined;
   order: SQL[];
@@ -40,13 +41,14 @@ export async function searchPage<Item>(
     pageOf(sql`${table}.id = any(array(
       select id from (${rows}) ${table} where ${condition} ${sorted} limit ${limit + 1}))`);
 
-  const expected = await expectedMatches(db, table, matching);
+  const expected = await expectedMatches(db, table, matching.inTable);
   if (expected > FEW_MATCHES) {
     const upcoming = sql`select * from ${table} where ${where} ${sorted}
       limit ${Math.min(expected, MAX_ROWS_READ)}`;
-    const page = await pageAmong(upcoming, matching);
+    const page = await pageAmong(upcoming, matching.inRow);
     if (page.nextCursor) return page;
   }
   // The offset keeps the order from the planner.
-  return pageAmong(sql`select * from ${table} where ${and(where, matching)} offset 0`, sql`true`);
+  const matches = sql`select * from ${table} where ${and(where, matching.inTable)} offset 0`;
+  return pageAmong(matches, sql`true`);
 }

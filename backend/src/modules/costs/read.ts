@@ -28,7 +28,7 @@ export async function orderFilters(
   return and(
     filterBy(workOrders.customerId, customerId),
     filterBy(workOrders.assigneeId, assigneeId),
-    q ? await matchingOrders(ctx, actor.orgId, q) : undefined
+    q ? (await matchingOrders(ctx, actor.orgId, q)).inTable : undefined
   );
 }
 

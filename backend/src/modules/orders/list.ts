@@ -18,7 +18,7 @@ import { searchPage } from '../../core/database/search-page';
 import { customers } from '../customers/tables';
 import { equipment } from '../equipment/tables';
 import { users } from '../users/tables';
-import { matchingOrders } from './search';
+import { daysOfNumber, matchingOrders } from './search';
 import { summaryColumns } from './summary';
 import { DUE_DATE_ORDER, OPEN_STATUSES, workOrders } from './tables';
 import { viewerPlaceholders, viewerValues, visibleOrders } from './visibility';
@@ -120,8 +120,10 @@ export async function listOrders(
   const values = { ...query, ...viewerValues(actor), afterKey, afterId };
   if (!query.q) return toPage(await preparedPage(ctx.db, values, shape), query.limit);
 
+  const { where, order } = partsOf(shape);
   return searchPage(ctx.db, {
-    ...partsOf(shape),
+    where: query.sort.endsWith('createdAt') ? and(where, daysOfNumber(query.q)) : where,
+    order,
     table: workOrders,
     matching: await matchingOrders(ctx, actor.orgId, query.q),
     limit: query.limit,

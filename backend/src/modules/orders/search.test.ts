@@ -1,7 +1,7 @@
-import { customerRoutes, orderRoutes } from '@after-sales/contract';
+import { customerRoutes, orderRoutes, organisationRoutes } from '@after-sales/contract';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startCompany } from '../../testing';
+import { createCompany, startCompany } from '../../testing';
 
 let company;
 beforeAll(async () => (company = await startCompany()));
@@ -53,4 +53,37 @@ test('a common word pages through every match once, wherever the matches lie', a
   expect(numbers).toEqual([mine.number, ...old]);
   expect(await idsFound('cool', { status: 'dispatched' })).toEqual([mine.id]);
   expect(await idsFound('cool', {}, company.engineer)).toEqual([mine.id]);
+});
+
+test('a model of over a thousand machines finds its orders, and no others', async () => {
+  const { db } = company.server.ctx;
+  const machine = await company.addMachine({ model: 'HMC-630' });
+  const { id } = await company.addOrder('new', { equipmentId: machine.id });
+  await company.addOrder('new');
+  await db.execute(sql`
+    insert into equipment (id, org_id, customer_id, model, serial_no, qr_token)
+    select gen_random_uuid(), org_id, customer_id, model, 'MANY-' || at, at
+    from equipment, generate_series(1, 1200) at where id = ${machine.id}`);
+  const second = await company.addOrder('new', { equipmentId: machine.id });
+
+  expect(await idsFound('hmc')).toEqual([second.id, id]);
+  const first = await search('hmc', { limit: 1 });
+  expect(first.items).toMatchObject([{ id: second.id }]);
+  expect(await idsFound('hmc', { cursor: first.nextCursor })).toEqual([id]);
+});
+
+test.each([
+  ['Pacific/Kiritimati', '2023-12-31T10:00:00Z', 'WO-20240101'],
+  ['Pacific/Pago_Pago', '2025-01-01T10:59:00Z', 'WO-20241231'],
+  ['UTC', '2024-02-29T12:00:00Z', 'WO-20240229'],
+])('every start of a number finds an order made in %s at %s', async (timeZone, now, day) => {
+  company.server.clock.set(now);
+  const own = await createCompany(company.server);
+  await own.admin.call(organisationRoutes.updateOrganisation, { body: { timeZone } });
+  const { id, number } = await own.addOrder('new');
+  expect(number).toBe(`${day}-001`);
+  for (let length = 4; length <= number.length; length++) {
+    const { items } = await search(number.slice(0, length), {}, own.dispatcher);
+    expect(items).toMatchObject([{ id }]);
+  }
 });

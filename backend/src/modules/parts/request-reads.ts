@@ -2,7 +2,7 @@ import type { Page, PartRequest, partRequestRoutes, RouteQuery } from '@after-sa
 import { can } from '@after-sales/rules';
 import { and, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
-import { containsText, filterBy } from '../../core/database/filters';
+import { filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { ownedRow } from '../../core/database/owned-rows';
 import { prepared } from '../../core/database/prepared';
@@ -10,6 +10,7 @@ import { found } from '../../core/errors';
 import { numberOfOrder, visibleOrders } from '../orders/service';
 import { workOrders } from '../orders/tables';
 import { users } from '../users/tables';
+import { ofPartNamed } from './search';
 import { partRequests, parts } from './tables';
 
 function selectRequests(ctx: Context) {
@@ -51,7 +52,7 @@ export async function listRequests(
         filterBy(partRequests.status, query.status),
         filterBy(partRequests.workOrderId, query.workOrderId),
         filterBy(partRequests.partId, query.partId),
-        containsText(parts.search, query.q),
+        await ofPartNamed(ctx, actor, partRequests.partId, query.q),
         page.after
       )
     )

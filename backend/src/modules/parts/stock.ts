@@ -8,7 +8,7 @@ import type {
 } from '@after-sales/contract';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
-import { containsText, filterBy } from '../../core/database/filters';
+import { filterBy } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import { ownedRow } from '../../core/database/owned-rows';
 import { found, invalidField, Refusal } from '../../core/errors';
@@ -16,6 +16,7 @@ import { newId } from '../../core/tokens';
 import { numberOfOrder } from '../orders/service';
 import { users } from '../users/tables';
 import { announceStockChange, noticeOfLowStock, type LowPart } from './notices';
+import { ofPartNamed } from './search';
 import { partRequests, parts, stockMoves } from './tables';
 
 export type StockActor = Pick<Actor, 'id' | 'orgId'>;
@@ -95,7 +96,6 @@ function selectMoves(ctx: Context) {
       sortKey: sql<string>`${stockMoves.sequence}::text`,
     })
     .from(stockMoves)
-    .innerJoin(parts, eq(parts.id, stockMoves.partId))
     .innerJoin(users, eq(users.id, stockMoves.userId))
     .leftJoin(partRequests, eq(partRequests.id, stockMoves.refId));
 }
@@ -111,7 +111,7 @@ export async function listMoves(
       and(
         eq(stockMoves.orgId, actor.orgId),
         filterBy(stockMoves.partId, query.partId),
-        containsText(parts.search, query.q),
+        await ofPartNamed(ctx, actor, stockMoves.partId, query.q),
         page.after
       )
     )

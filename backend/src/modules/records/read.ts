@@ -11,6 +11,7 @@ import { and, eq, gte, inArray, like, lt, or, sql, type SQL } from 'drizzle-orm'
 import type { Actor, Context } from '../../core/context';
 import { filterBy, hasWords } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
+import { matchOf } from '../../core/database/referring';
 import { searchPage } from '../../core/database/search-page';
 import { found } from '../../core/errors';
 import {
@@ -90,7 +91,9 @@ export async function listRecords(
   if (!query.q) return pageOf(where);
 
   const number = orderNumberIn(query.q);
-  const matching = number ? like(records.number, `${number}%`) : hasWords(records.search, query.q);
+  const matching = matchOf(
+    number ? like(records.number, `${number}%`) : hasWords(records.search, query.q)
+  );
   const { order } = page;
   return searchPage(ctx.db, { table: records, matching, where, order, limit: query.limit, pageOf });
 }
