@@ -123,11 +123,20 @@ test('with the camera denied, the wizard finds the machine by its serial number'
   await expect(page.getByText('This is required.')).toBeVisible();
   await page.getByRole('radio', { name: 'Maintenance' }).click();
   await page.getByRole('textbox', { name: 'Description' }).fill('Half-yearly service');
+  await page.getByLabel('Due date').pressSequentially('0502');
+  await button(page, 'Next').click();
+  await expect(page.getByText('Enter a real date.')).toBeVisible();
+  await page.getByLabel('Due date').fill('2090-05-02');
   await button(page, 'Next').click();
   await button(page, 'Create order').click();
   await expect(statusOn(page)).toHaveText('New');
   expect((await company.dispatcher.call(orderRoutes.list, {})).items).toMatchObject([
-    { type: 'maintenance', equipmentId: machine.id, description: 'Half-yearly service' },
+    {
+      type: 'maintenance',
+      equipmentId: machine.id,
+      description: 'Half-yearly service',
+      dueDate: '2090-05-02',
+    },
   ]);
 });
 

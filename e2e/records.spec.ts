@@ -27,6 +27,9 @@ test('a manager finds a record, corrects it and exports both copies', async ({ c
   await expect(page.getByText(other.number)).toBeHidden();
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue('轴承');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByLabel('Completed from', { exact: true }).pressSequentially('05022020');
+  await expect(page).toHaveURL(/from=2020-05-02/);
   await page.getByText(order.number).click();
 
   await expect(page.getByRole('heading', { name: 'Repair record' })).toBeVisible();

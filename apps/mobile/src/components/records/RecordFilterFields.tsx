@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { DateInput, PickerInput } from '@/components/forms';
 import { Columns } from '@/components/ui';
 import { useCan } from '@/hooks/useCan';
+import { usePeriodDraft } from '@/hooks/usePeriodDraft';
 import { useT } from '@/hooks/useT';
 import type { RecordFilters } from './useRecordFilters';
 
@@ -11,6 +12,7 @@ export function RecordFilterFields({ filters }: { filters: RecordFilters }): Rea
   const t = useT();
   const can = useCan();
   const { query, set } = filters;
+  const { inputFor } = usePeriodDraft({ from: query.from, to: query.to }, set);
   return (
     <Columns minWidth={160}>
       <PickerInput
@@ -35,12 +37,8 @@ export function RecordFilterFields({ filters }: { filters: RecordFilters }): Rea
           onChange={(customerId) => set({ customerId })}
         />
       )}
-      <DateInput
-        label={t('record.completedFrom')}
-        value={query.from}
-        onChange={(from) => set({ from })}
-      />
-      <DateInput label={t('record.completedTo')} value={query.to} onChange={(to) => set({ to })} />
+      <DateInput label={t('record.completedFrom')} {...inputFor('from')} />
+      <DateInput label={t('record.completedTo')} {...inputFor('to')} />
     </Columns>
   );
 }

@@ -1,10 +1,10 @@
 import { periodQuery, type Period } from '@after-sales/contract';
-import { describeIssues } from '@after-sales/locales';
 import { plusDays, plusMonths } from '@after-sales/rules';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { DateInput } from '@/components/forms';
 import { Chip, ChipRow, Columns, Stack } from '@/components/ui';
 import { sizes } from '@/constants/theme';
+import { usePeriodDraft } from '@/hooks/usePeriodDraft';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
@@ -43,17 +43,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactElement {
   const t = useT();
   const presets = presetsOn(useToday());
-  // While a date is being typed, the two may not make a period yet.
-  const [draft, setDraft] = useState<Period>();
-  const shown = draft ?? value;
-  const errors = describeIssues(periodQuery.safeParse(shown).error?.issues ?? [], t);
-
-  function choose(period: Period): void {
-    const valid = periodQuery.safeParse(period).success;
-    setDraft(valid ? undefined : period);
-    if (valid) onChange(period);
-  }
-
+  const { shown, choose, inputFor } = usePeriodDraft(value, onChange);
   return (
     <Stack>
       <ChipRow role="radiogroup" label={t('stats.period')}>
@@ -70,13 +60,7 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
       <Stack style={{ maxWidth: sizes.drawer }}>
         <Columns minWidth={150}>
           {(['from', 'to'] as const).map((end) => (
-            <DateInput
-              key={end}
-              label={t(`stats.${end}`)}
-              value={shown[end]}
-              error={errors[end]}
-              onChange={(date) => choose({ ...shown, [end]: date || undefined })}
-            />
+            <DateInput key={end} label={t(`stats.${end}`)} {...inputFor(end)} />
           ))}
         </Columns>
       </Stack>
