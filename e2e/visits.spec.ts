@@ -47,9 +47,14 @@ test('a dispatcher edits an order, and Alerts says when notifications are denied
     .getByRole('dialog')
     .getByLabel('Description')
     .fill('It is the gearbox, not the spindle');
+  const question = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await Promise.all([question, page.evaluate(() => location.reload())]);
+  const params = { id: order.id };
+  await company.admin.call(orderRoutes.update, { params, body: { urgency: 'high' } });
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('It is the gearbox, not the spindle')).toBeVisible();
+  expect((await company.admin.call(orderRoutes.get, { params })).urgency).toBe('high');
 
   await page.context().grantPermissions([]);
   await page.goto('/app/alerts');

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, confirm, InlineError, Sheet } from '@/components/ui';
 import type { FormProgress } from '@/hooks/useApiForm';
+import { useAskBeforeUnload } from '@/hooks/useAskBeforeUnload';
 import { useT } from '@/hooks/useT';
 
 interface SubmitBarProps {
@@ -57,6 +58,7 @@ export function FormSheet({
   ...bar
 }: FormSheetProps): ReactElement {
   const close = useAskBeforeLeaving(bar.form.dirty, onClose);
+  useAskBeforeUnload(bar.form.dirty);
   return (
     <Sheet title={title} subtitle={subtitle} onClose={close} footer={<SubmitBar {...bar} />}>
       {children}

@@ -8,6 +8,7 @@ import { goBack } from '@/components/common/ScreenHeader';
 import { SubmitBar, useAskBeforeLeaving } from '@/components/forms';
 import { toast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useAskBeforeUnload } from '@/hooks/useAskBeforeUnload';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
 import { api } from '@/lib/api';
@@ -61,6 +62,7 @@ export function OrderWizard({ given, givenSubject }: OrderWizardProps): ReactEle
     setStep('work');
   };
   const leave = useAskBeforeLeaving(form.dirty, () => goBack('/orders'));
+  useAskBeforeUnload(form.dirty);
   const back = (): void => {
     if (step === 'review') setStep('work');
     else if (step === 'work' && !givenSubject) setStep('machine');

@@ -20,8 +20,15 @@ export function EditOrderSheet({ order, onClose }: OrderSheetProps): ReactElemen
       contactName: order.contactName ?? '',
       contactPhone: order.contactPhone ?? '',
     },
-    onSubmit: (body) => api(orderRoutes.update, { params: { id: order.id }, body }).then(onClose),
+    onSubmit: async (values): Promise<void> => {
+      // A repeat report or a colleague may have changed the other fields meanwhile.
+      const changes = Object.entries(values).filter(([name]) => name in dirtyFields);
+      const body = Object.fromEntries(changes);
+      if (changes.length > 0) await api(orderRoutes.update, { params: { id: order.id }, body });
+      onClose();
+    },
   });
+  const { dirtyFields } = form.formState;
   return (
     <FormSheet form={form} title={t('order.edit.title')} subtitle={order.number} onClose={onClose}>
       <FormProvider {...form}>
