@@ -183,4 +183,9 @@ test('statistics show this month, and any other range', async ({ company, open }
   await expect(group(page, 'Repairs per model')).toContainText('Nothing in this period');
   await page.getByRole('radio', { name: 'All time' }).click();
   await expect(group(page, 'Repairs per model')).toContainText('VMC-8501');
+
+  await page.route('**/stats?*', () => undefined);
+  await page.getByRole('radio', { name: 'Last month' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(group(page, 'Repairs per model')).toBeHidden();
 });

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyState, InlineError, Skeleton } from '@/components/ui';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { useOnline } from '@/hooks/useOnline';
 import { useT } from '@/hooks/useT';
 import { ApiError } from '@/lib/api';
+
+const STAND_IN_MS = 1000;
 
 /** The part of a TanStack Query result that says why there is no data yet. */
 export interface QueryProgress {
   error: unknown;
   isFetching?: boolean;
+  isPlaceholderData?: boolean;
   refetch: () => unknown;
 }
 
@@ -18,9 +22,15 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** The previous filter's data stands in only briefly, so that it never passes for the answer. */
+export function useShownData<Data>(query: QueryProgress & { data: Data }): Data | undefined {
+  return useHasLasted(query.isPlaceholderData, STAND_IN_MS) ? undefined : query.data;
+}
+
 /** Data that is already here stays on screen, even when reading it again fails. */
 export function QueryState<Data>({ query, rows, children }: QueryStateProps<Data>): ReactNode {
-  return query.data === undefined ? <NoData query={query} rows={rows} /> : children(query.data);
+  const data = useShownData(query);
+  return data === undefined ? <NoData query={query} rows={rows} /> : children(data);
 }
 
 export function NoData({ query, rows }: { query: QueryProgress; rows?: number }): ReactElement {

@@ -3,7 +3,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePageLayout } from '@/components/common/page-layout';
-import { NoData, type QueryProgress } from '@/components/common/QueryState';
+import { NoData, useShownData, type QueryProgress } from '@/components/common/QueryState';
 import {
   Chip,
   ChipRow,
@@ -60,6 +60,8 @@ export function DataList<Item extends { id: string }>(props: DataListProps<Item>
   const t = useT();
   const { column, end } = usePageLayout();
   const pull = usePullToRefresh(list.refetch);
+  const loaded = useShownData(list) !== undefined;
+  const items = loaded ? list.items : [];
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const columns = useIsDesk() ? props.columns?.filter(({ minor }) => roomy || !minor) : undefined;
   const filters = props.filters?.filter((filter) => typeof filter === 'object') ?? [];
@@ -72,7 +74,7 @@ export function DataList<Item extends { id: string }>(props: DataListProps<Item>
 
   return (
     <FlashList
-      data={list.items}
+      data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={[column, !columns && styles.spaced]}>
@@ -98,13 +100,13 @@ export function DataList<Item extends { id: string }>(props: DataListProps<Item>
               ))}
             </ChipRow>
           )}
-          {columns && list.items.length > 0 && <TableHead columns={columns} sorting={sorting} />}
+          {columns && items.length > 0 && <TableHead columns={columns} sorting={sorting} />}
         </Stack>
       }
       ListFooterComponent={
         <View style={[column, styles.footer, { paddingBottom: end }]}>
-          {list.data === undefined && <NoData query={list} />}
-          {list.data !== undefined && list.items.length === 0 && <EmptyState {...shownEmpty} />}
+          {!loaded && <NoData query={list} />}
+          {loaded && items.length === 0 && <EmptyState {...shownEmpty} />}
           {list.isFetchingNextPage && <Skeleton rows={1} />}
           {list.isFetchNextPageError && (
             <InlineError error={list.error} onRetry={list.fetchNextPage} />

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, Animated, StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, radii, space } from '@/constants/theme';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { useProgress } from '@/hooks/useMotion';
 import { useT } from '@/hooks/useT';
 import { Card } from './Card';
@@ -42,11 +43,7 @@ export function Skeleton({ rows = 3 }: SkeletonProps): ReactElement {
 
 function SlowCallSpinner(): ReactElement | null {
   const t = useT();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setSlow, SLOW_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
+  const slow = useHasLasted(true, SLOW_MS);
   if (!slow) return null;
   return (
     <Row style={styles.spinner}>
