@@ -1,3 +1,4 @@
+import { userRoutes } from '@after-sales/contract';
 import { desk, expect, test } from './fixtures';
 
 test('a report appears on an open board, and is dispatched there by keyboard', async ({
@@ -41,6 +42,9 @@ test('a declined order stands out, and the agenda shows who took it over', async
   await page.getByRole('radio', { name: /Eli Engineer/ }).click();
   await expect(page.getByText('Eli Engineer has declined this job.')).toBeVisible();
   await page.getByRole('radio', { name: /Zhou Min/ }).click();
+  await page.getByLabel('Planned date').fill('2020-05-02');
+  await expect(page.getByText('The planned date has passed.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Today' }).click();
   await page.getByRole('button', { name: 'Dispatch to Zhou Min' }).click();
   await expect(page.getByText('No dispatched order is late')).toBeVisible();
 
@@ -73,6 +77,25 @@ test('filters survive a reload, and Ctrl+K finds an order by phone number', asyn
   await expect(page).toHaveURL(new RegExp(waiting.id));
   await page.goto('/app/search');
   await expect(page.getByRole('button', { name: '139 5555 7777', exact: true })).toBeVisible();
+});
+
+test('with no machine or engineer yet, an order leads to adding them', async ({
+  company,
+  open,
+}) => {
+  await company.admin.call(userRoutes.update, {
+    params: { id: company.engineer.id },
+    body: { active: false },
+  });
+  const page = await open(company.admin, '/app/orders/new', desk);
+  await page.getByRole('link', { name: 'Add machine' }).click();
+  await expect(page.getByRole('dialog').getByLabel('Serial number')).toBeVisible();
+
+  await page.goto(`/app/orders/${(await company.addOrder()).id}`);
+  await page.getByRole('button', { name: 'Dispatch', exact: true }).click();
+  await page.getByRole('link', { name: 'Add an engineer' }).click();
+  await expect(page.getByRole('radio', { name: 'Engineer', exact: true })).toBeChecked();
+  await expect(page.getByText('No engineers yet')).toBeHidden();
 });
 
 test('behind a backlog, the latest order and the most overdue one are both in view', async ({

@@ -116,6 +116,7 @@ export const orderMessages = {
   'dispatch.busy': ['{{count}} planned that day', '当天已排 {{count}} 单'],
   'dispatch.served': ['Served this machine {{date}}', '{{date}} 服务过该设备'],
   'dispatch.complained': ['Complained about', '被投诉人'],
+  'dispatch.warnPast': ['The planned date has passed.', '计划日期已过。'],
   'dispatch.warnDeclined': ['{{name}} has declined this job.', '{{name}} 曾拒绝此工单。'],
   'dispatch.warnComplained': [
     'This complaint is about work by {{name}}.',
@@ -124,7 +125,7 @@ export const orderMessages = {
   'dispatch.nobody': ['No engineers yet', '暂无工程师'],
   'dispatch.nobodyHint': [
     'An administrator adds them under Staff.',
-    '请管理员在“员工”中添加工程师。',
+    '请管理员在“人员”中添加工程师。',
   ],
 
   'complete.title': ['Complete the order', '完工登记'],

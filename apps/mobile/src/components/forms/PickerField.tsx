@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { NoData, type QueryProgress } from '@/components/common/QueryState';
 import { SearchBox } from '@/components/lists/SearchBox';
-import { Button, EmptyState, MenuRow, Sheet, Stack } from '@/components/ui';
+import { Button, EmptyState, MenuRow, Sheet, Stack, type EmptyStateProps } from '@/components/ui';
 import { useApiList, type ListItem, type ListRoute } from '@/hooks/useApiList';
 import { useT } from '@/hooks/useT';
 import { hasWords } from '@/lib/text-search';
@@ -19,6 +19,8 @@ interface Choices<R extends ListRoute> {
   /** Leaves out choices that would be refused. */
   offers?: (item: ListItem<R>) => boolean;
   describe: (item: ListItem<R>) => { title: string; hint?: string | null };
+  /** Prompts for the first item, when there is none to choose. */
+  empty?: EmptyStateProps;
 }
 
 interface PickerListProps<R extends ListRoute> extends Choices<R> {
@@ -37,6 +39,7 @@ export function PickerList<R extends ListRoute>({
   kept,
   offers = () => true,
   describe,
+  empty,
   label,
   onPick,
 }: PickerListProps<R>): ReactElement {
@@ -59,6 +62,7 @@ export function PickerList<R extends ListRoute>({
         <EmptyState
           icon="search-outline"
           title={t(q ? 'common.noMatches' : 'common.nothingToChoose')}
+          {...(!q && empty)}
         />
       )}
       {items.map((item) => (

@@ -64,7 +64,8 @@ function FaultLinkInput({
           {entries.length === 0 && (
             <EmptyState
               icon="book-outline"
-              title={t(typed ? 'common.noMatches' : 'common.nothingToChoose')}
+              title={t(typed ? 'common.noMatches' : 'knowledge.noFaults')}
+              hint={field.hint}
             />
           )}
         </Sheet>

@@ -62,6 +62,11 @@ export function MachineStep({ customerId, onPick }: MachineStepProps): ReactElem
           title: serialNo,
           hint: dotted(model, customerName),
         })}
+        empty={{
+          icon: 'hardware-chip-outline',
+          title: t('equipment.empty'),
+          action: { label: t('equipment.add'), icon: 'add', href: '/equipment?add=1' },
+        }}
         onPick={(machine) => onPick(subjectOf(machine))}
       />
       <Sheet open={mode === 'scan'} title={t('newOrder.scan')} onClose={close}>
@@ -79,6 +84,16 @@ export function MachineStep({ customerId, onPick }: MachineStepProps): ReactElem
           onClose={close}
           {...customerSource}
           query={{ active: true }}
+          empty={{
+            icon: 'business-outline',
+            title: t('customers.empty'),
+            action: {
+              label: t('customers.add'),
+              icon: 'add',
+              href: '/customers?add=1',
+              onPress: close,
+            },
+          }}
           onPick={({ id, name }) => onPick({ customerId: id, customerName: name, machine: null })}
         />
       )}

@@ -20,6 +20,7 @@ import {
 } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
 import { useOrderStep } from '@/hooks/useOrderStep';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
@@ -29,13 +30,22 @@ import { CandidateRow } from './CandidateRow';
 
 const dateSchema = eventInputSchemas.dispatched.pick({ plannedDate: true });
 
-export function NoEngineers(): ReactElement {
+export function NoEngineers({ onLeave }: { onLeave?: () => void }): ReactElement {
   const t = useT();
+  const can = useCan();
   return (
     <EmptyState
       icon="people-outline"
       title={t('dispatch.nobody')}
       hint={t('dispatch.nobodyHint')}
+      action={
+        can('user.administer') && {
+          label: t('start.engineer'),
+          icon: 'add',
+          href: '/staff?add=1',
+          onPress: onLeave,
+        }
+      }
     />
   );
 }
@@ -96,6 +106,9 @@ export function DispatchSheet({ order, day, onClose }: DispatchSheetProps): Reac
       footer={
         engineer && (
           <Stack gap="sm" {...arrows}>
+            {date !== undefined && date < today && (
+              <Notice tone="warning" message={t('dispatch.warnPast')} />
+            )}
             {engineer.declined && (
               <Notice tone="warning" message={t('dispatch.warnDeclined', { name })} />
             )}
@@ -130,7 +143,7 @@ export function DispatchSheet({ order, day, onClose }: DispatchSheetProps): Reac
       <QueryState query={candidates}>
         {({ items }) =>
           items.length === 0 ? (
-            <NoEngineers />
+            <NoEngineers onLeave={onClose} />
           ) : (
             <Field label={t('field.engineer')}>
               <Stack role="radiogroup" aria-label={t('field.engineer')} gap="sm" {...arrows}>
