@@ -61,7 +61,7 @@ async function doTheJob(page, order, photos) {
   await expect(page).not.toHaveURL(/complete$/);
 }
 
-test('a check-in made offline survives a reload and arrives with its place and time', async ({
+test('Acceptance check 5: an offline check-in survives a reload and arrives with its place and time', async ({
   company,
   open,
 }) => {
@@ -171,7 +171,10 @@ test('two tabs share the queue, which outlasts an expired sign-in and a second u
   expect((await onServer(company, order)).events).toHaveLength(4);
 });
 
-test('orders and parts are searched with no network', async ({ company, open }) => {
+test('orders and parts are searched, and a fault is noted, with no network', async ({
+  company,
+  open,
+}) => {
   const wanted = await company.addOrder('dispatched', { description: 'Turret will not index' });
   await company.addOrder('accepted');
   for (const name of ['Rod seal', 'Belt'])
@@ -185,6 +188,17 @@ test('orders and parts are searched with no network', async ({ company, open }) 
   await page.goto('/app/parts?q=seal');
   await page.getByRole('link', { name: /7 pcs/ }).click();
   await expect(page.getByRole('heading', { name: 'Rod seal' })).toBeVisible();
+
+  await page.goto('/app/knowledge');
+  await press(page, 'Add fault');
+  for (const name of ['Symptom', 'Cause', 'Fix'])
+    await page.getByRole('textbox', { name, exact: true }).fill(`${name} of the jam`);
+  await press(page, 'Save');
+  const waiting = page.getByText('Waiting to send', { exact: true });
+  await expect(waiting).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(waiting).toBeHidden();
+  await expect(page.getByText('Cause of the jam')).toBeVisible();
 });
 
 test('a dispatch reaches the running app and its inbox', async ({ company, open }) => {

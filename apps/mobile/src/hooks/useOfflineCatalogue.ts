@@ -19,7 +19,11 @@ export function useOfflineCatalogue<R extends ListRoute>(
     queryKey: [route.path, key],
     enabled,
     async queryFn() {
-      await (await openWorkspace()).cache.refreshCatalogue(route, MAX_AGE_MS);
+      const { cache, data } = await openWorkspace();
+      const justAddedTo = [...data.now.steps.values()].some(
+        ({ path, state }) => path === route.path && state === 'sent'
+      );
+      await cache.refreshCatalogue(route, justAddedTo ? 0 : MAX_AGE_MS);
       return null;
     },
   });

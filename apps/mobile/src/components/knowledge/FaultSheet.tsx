@@ -13,7 +13,7 @@ export function FaultSheet({
   entry,
   onClose,
 }: {
-  entry?: FaultEntry;
+  entry?: Omit<FaultEntry, 'orgId'>;
   onClose: () => void;
 }): ReactElement {
   const t = useT();
