@@ -91,6 +91,9 @@ test('a repair is written up offline, survives a restart, and links a fault entr
 
   const { completed, filled } = await completeAndSync(page, company, order);
   expect(completed.faultEntryId).toBe(entry.id);
+  await button(page, 'Close').click();
+  await page.getByRole('link', { name: entry.symptom }).click();
+  await expect(page.getByText(entry.fix)).toBeVisible();
   expect(filled).toMatchObject({
     downtimeMinutes: 150,
     repeatOf: { number: earlier.number },

@@ -1,17 +1,42 @@
-import { ratingItems, type Order, type Rating } from '@after-sales/contract';
+import {
+  faultEntryRoutes,
+  ratingItems,
+  routeUrl,
+  type Order,
+  type Rating,
+} from '@after-sales/contract';
 import type { ReactElement } from 'react';
 import { Photo } from '@/components/media';
 import { Button, Card, FactRow, SectionHeading, Text } from '@/components/ui';
 import { useCan } from '@/hooks/useCan';
 import { useFormats } from '@/hooks/useFormats';
+import { useOfflineQuery } from '@/hooks/useOfflineQuery';
 import { useT } from '@/hooks/useT';
 import type { OrderProps } from '../order.utils';
 import { Stars } from '../Stars';
 
+/** Enough of a symptom to find its entry in the library. */
+const SEARCHED_START = /.{0,60}/u;
+
+/** Nothing shows for an entry that has since been deleted. */
+function LinkedFault({ id }: { id: string }): ReactElement | null {
+  const t = useT();
+  const { data } = useOfflineQuery(faultEntryRoutes.get, { params: { id } });
+  if (!data) return null;
+  const query = { q: SEARCHED_START.exec(data.symptom)?.[0] };
+  return (
+    <FactRow
+      label={t('taskReport.faultLink')}
+      value={data.symptom}
+      href={routeUrl({ path: '/knowledge' }, { query })}
+    />
+  );
+}
+
 export function OrderResult({ order }: OrderProps): ReactElement | null {
   const t = useT();
   const can = useCan();
-  const { outcome, signatureKey, signerName, noSignatureReason } = order;
+  const { outcome, faultEntryId, signatureKey, signerName, noSignatureReason } = order;
   if (!outcome) return null;
   const archived = order.events.some((event) => event.kind === 'completed' && !event.waiting);
   return (
@@ -20,6 +45,7 @@ export function OrderResult({ order }: OrderProps): ReactElement | null {
       <Card edge={outcome === 'resolved' ? 'success' : 'warning'}>
         <Text selectable>{order.resolution}</Text>
         <FactRow label={t('complete.outcome')} value={t(`outcome.${outcome}`)} />
+        {faultEntryId !== null && can('knowledge.read') && <LinkedFault id={faultEntryId} />}
         {signerName !== null && <FactRow label={t('complete.signerName')} value={signerName} />}
         {signatureKey !== null && (
           <FactRow
