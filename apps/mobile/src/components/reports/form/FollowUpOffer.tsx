@@ -45,8 +45,9 @@ export function FollowUpOffer({
         ...{ equipmentId, customerId, description },
         followUpOfId: order.id,
       };
-      await enqueue({ route: orderRoutes.create, input: { body }, workOrderId: order.id, label });
+      // The row is saved first, so that a restart in between cannot lead to asking twice.
       onAsked(body.id);
+      await enqueue({ route: orderRoutes.create, input: { body }, workOrderId: order.id, label });
     },
   });
 
