@@ -34,6 +34,7 @@ test('photos gather one at a time, and neither a refusal nor lost signal loses a
   await expect(page.getByText('Enter 6 to 20 digits')).toBeVisible();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await page.getByLabel('Phone number').fill('13800001111');
+  await expect(page.getByText('Enter 6 to 20 digits')).toBeHidden();
   await page.context().setOffline(true);
   await send.click();
   await expect(page.getByRole('alert')).toContainText('The report was not sent');

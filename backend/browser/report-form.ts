@@ -97,6 +97,12 @@ function showRefusal({ message, fields = {} }: NonNullable<Answer['error']>): vo
   (form.querySelector('.error:not(:empty)') ?? refusal).scrollIntoView({ block: 'center' });
 }
 
+function clearErrorOf({ name }: HTMLInputElement): void {
+  const line = document.getElementById(`${name}-error`);
+  if (line) line.textContent = '';
+  document.getElementById(name)?.removeAttribute('aria-invalid');
+}
+
 function send(blobs: Blob[]): void {
   const data = new FormData(form);
   blobs.forEach((blob) => data.append('photos', blob, 'photo.jpg'));
@@ -130,6 +136,7 @@ form.noValidate = true;
 picker.removeAttribute('name');
 picker.onchange = takeChosenPhotos;
 takeChosenPhotos();
+form.oninput = ({ target }) => clearErrorOf(target as HTMLInputElement);
 form.onsubmit = (event) => {
   event.preventDefault();
   sendButton.disabled = true;
