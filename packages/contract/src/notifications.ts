@@ -36,7 +36,7 @@ export const notificationRoutes = {
     path: '/notifications',
     access: 'account.use',
     summary: 'My inbox, newest first',
-    query: listQuery(['at'], '-at'),
+    query: listQuery(['at'], '-at').extend({ workOrderId: id.optional(), partId: id.optional() }),
     reply: pageOf(notificationSchema),
   }),
   unread: route({

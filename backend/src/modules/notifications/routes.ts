@@ -2,7 +2,7 @@ import { notificationRoutes } from '@after-sales/contract';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, getTableColumns, isNull, lt } from 'drizzle-orm';
 import type { Actor } from '../../core/context';
-import { filterBy } from '../../core/database/filters';
+import { containsText, filterBy, searchTextOf } from '../../core/database/filters';
 import { keyset } from '../../core/database/keyset';
 import type { Module } from '../../core/http/router';
 import { notifications } from './tables';
@@ -18,7 +18,15 @@ export const notificationsModule: Module = (router, ctx) => {
     const rows = await ctx.db
       .select({ ...getTableColumns(notifications), ...page.key })
       .from(notifications)
-      .where(and(eq(notifications.userId, actor.id), page.after))
+      .where(
+        and(
+          eq(notifications.userId, actor.id),
+          filterBy(notifications.workOrderId, query.workOrderId),
+          filterBy(notifications.partId, query.partId),
+          containsText(searchTextOf('title', 'body'), query.q),
+          page.after
+        )
+      )
       .orderBy(...page.order)
       .limit(page.limit);
     return page.of(rows);
