@@ -69,6 +69,11 @@ test.each<[string, File]>([
   ['title rows', `Machines, all plants\nCustomer\n\n${CLEAN.replaceAll(',', ';')}`],
   ['empty rows', CLEAN.replaceAll('\n', '\n,,,\n\n')],
   ['repeated headings and totals', `${CLEAN}${grid[0]?.join()}\nTotal,2,,`],
+  [
+    'subtotals and a sign-off',
+    `${CLEAN.replace('A-2', '小计,1,,\nA-2')}合计：2台,,,\n制表人：张三,,审核：李四,`,
+  ],
+  ['zeros behind an apostrophe', CLEAN.replace('00417', "'00417")],
   ['other headings', withHeadings(' S/N ,MODEL*,customer_name,Installed (date)')],
   ['Chinese headings', withHeadings('序列号,设备型号,客户名称,安装日期')],
   ['NUL padding', CLEAN.replace('CK6150', 'CK6150\0\0')],
@@ -76,7 +81,7 @@ test.each<[string, File]>([
   ['day first', withDates('23.05.2024', '5.2.2024')],
   ['month first', withDates('5/23/24', '2/5/24 12:00 AM')],
   ['month names', withDates('Thursday, May 23rd, 2024', '05-Feb-24')],
-  ['Chinese and compact dates', withDates('2024年5月23日', '20240205')],
+  ['Chinese and compact dates', withDates('2024年5月23日9:30', '20240205')],
   ['date serials', withDates('45435', '45327')],
   ['XLS', workbook({ List: utils.aoa_to_sheet(grid) }, 'xls')],
   ['HTML saved as XLS', workbook({ List: utils.aoa_to_sheet(grid) }, 'html')],
@@ -104,6 +109,15 @@ test.each([
   ]);
 });
 
+test('a date cell may be decades away, but a year typed into one is no date', () => {
+  const dated = (v: number) => [`A-${v}`, 'X', 'Delta', { t: 'n', v, z: 'yyyy-mm-dd' }];
+  const sheet = utils.aoa_to_sheet([grid[0] ?? [], dated(18_297), dated(109_574), dated(2024)]);
+  expect(read('equipment', workbook({ List: sheet }))).toMatchObject({
+    values: [{ installDate: '1950-02-03' }, { installDate: '2199-12-31' }],
+    errors: [{ row: 4 }],
+  });
+});
+
 test('an address keeps its lines, and 1.0 and 0.0 are yes and no', () => {
   expect(
     read('customers', 'Name,Address,Active\nA,"Dock Road\nHall 2",1.0\nB,,0.0').values
@@ -111,6 +125,10 @@ test('an address keeps its lines, and 1.0 and 0.0 are yes and no', () => {
     { name: 'A', address: 'Dock Road\nHall 2', active: true },
     { name: 'B', active: false },
   ]);
+});
+
+test('a customer named Total is no row of totals', () => {
+  expect(read('customers', 'Name,Contact\nDelta,Ann\nTotal,Pierre').values).toHaveLength(2);
 });
 
 test('a phone number stored as a number keeps exactly its digits', () => {
@@ -145,6 +163,24 @@ describe('what cannot be told is asked', () => {
     expect(read('customers', short, { encoding: 'gbk' }).values).toEqual([{ name: '鑫磊' }]);
   });
 
+  test.each([
+    ['UTF-8', 'Müller'],
+    ['GB18030', '沈阳机床'],
+  ])('%s is offered for one foreign name in a long English file', (value, example) => {
+    const file = iconv.encode(`name\n${'The Gear and Tool Company\n'.repeat(99)}${example}`, value);
+    const [question] = read('customers', file).layout.questions;
+    expect(question).toMatchObject({ option: 'encoding', open: true });
+    expect(question?.choices).toContainEqual({ value, example });
+  });
+
+  test('the year may come first in a Chinese file', () => {
+    const file = 'serialNo,model,customer,installDate\nA,X,沈阳第一机床厂,24-05-23';
+    expect(read('equipment', file).layout.questions.at(-1)).toMatchObject({
+      open: true,
+      choices: [{ value: 'dmy' }, { value: 'ymd', example: '24-05-23 → 2024-05-23' }],
+    });
+  });
+
   test('dates in both orders settle nothing', () => {
     const file = `${withDates('23/5/2024', '5/23/2024')}A-3,X,Delta,1/2/2024`;
     expect(read('equipment', file).errors).toMatchObject([{ row: 4 }]);
@@ -157,9 +193,10 @@ describe('what cannot be told is asked', () => {
     expect(read('parts', `${file}$0.50`).values).toMatchObject([{ stock: 1200 }]);
   });
 
-  test('an interval in months is not taken for days', () => {
+  test('an interval in months is not taken for days, nor a price in 万元 for yuan', () => {
     const file = 'serialNo,model,customer,Maintenance interval (months)\nA,X,Delta,6';
     expect(read('equipment', file).layout.mapping.maintenanceIntervalDays).toBeNull();
+    expect(read('parts', '编码,名称,单价（万元）\nA,主轴,1.2').layout.mapping.unitPrice).toBeNull();
   });
 });
 

@@ -69,8 +69,8 @@ export const importMessages = {
     '有多个客户或分类名为“{{name}}”，请先为其中之一改名。',
   ],
   'import.cell.dateOrder': [
-    'Day and month cannot be told apart. Say which comes first (dateOrder).',
-    '无法区分日和月，请指定先后顺序（dateOrder）。',
+    'Day and month cannot be told apart, or day and year. Say which comes first (dateOrder).',
+    '该日期有多种读法，请指定年月日的顺序（dateOrder）。',
   ],
   'import.cell.decimalMark': [
     'This could be thousands or decimals. Say which mark the file uses (decimalMark).',
@@ -121,7 +121,7 @@ export const importMessages = {
   'import.template': ['Export the list as a template', '导出列表作为模板'],
   'import.question.sheet': ['Which sheet?', '导入哪个工作表？'],
   'import.question.encoding': ['Which of these reads correctly?', '哪一项显示正确？'],
-  'import.question.dateOrder': ['Which comes first, day or month?', '日期中日和月哪个在前？'],
+  'import.question.dateOrder': ['Which part of a date comes first?', '日期中哪一部分在前？'],
   'import.question.decimalMark': ['Which mark starts the decimals?', '小数点用的是哪个符号？'],
   'import.setting.sheet': ['Sheet', '工作表'],
   'import.setting.encoding': ['Text encoding', '文字编码'],

@@ -20,13 +20,17 @@ export interface CellReading {
   problem?: MessageKey;
 }
 
-const NO_VALUE = /^(#?n\/?a|null|none|nan|\\N|[-–—/]+|无)$/i;
+const NO_VALUE = /^(#?n\/?a|null|none|nan|\\N|[-–—/]+|0000-00-00|无)$/i;
 const FAILED_FORMULA = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;
 const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
 const YES = /^(yes|y|true|1([.,]0+)?|active|enabled|是|启用|正常|在用)$/i;
 const NO = /^(no|n|false|0([.,]0+)?|inactive|disabled|否|停用|禁用)$/i;
 /** A spreadsheet keeps 15 digits; what follows is binary noise. */
 const PRECISION = 15;
+const SAMPLED_ROWS = 100;
+
+const holdsChinese = (rows: SheetRow[]): boolean =>
+  rows.slice(0, SAMPLED_ROWS).some(({ cells }) => /\p{Script=Han}/u.test(cells.join()));
 
 function oneReading(readings: string[], wrong: MessageKey, open: MessageKey): CellReading {
   const [value, other] = readings;
@@ -85,8 +89,10 @@ export function cellReaderFor(
       .filter(([field]) => fieldTypes[field] === type)
       .flatMap(([, column]) => rows.map(({ cells }) => cells[column]))
       .filter((cell) => typeof cell === 'string');
+  // In China 24-05-23 is a day in 2024.
+  const usual = holdsChinese(rows) ? dateOrders : (['dmy', 'mdy'] as const);
   const dates = readerFor(
-    { option: 'dateOrder', styles: dateOrders, usual: ['dmy', 'mdy'], read: readDate },
+    { option: 'dateOrder', styles: dateOrders, usual, read: readDate },
     written('date'),
     dateOrder
   );

@@ -6,11 +6,13 @@ const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 /** 1954 to 2119. A smaller number in a date column is more likely a year or a count. */
 const SERIALS = { min: 20_000, max: 80_000 };
-const CLOCK = /(?:t|,?\s+(?:at )?)\d{1,2}:\d{2}.*$/;
+/** 1906 to 9999. A smaller number in a cell formatted as a date is a year that someone typed. */
+export const DATE_CELL_SERIALS = { min: 2200, max: 2_958_465 };
+const CLOCK = /(?:t|(?<=日)|,?\s+(?:at )?)\d{1,2}:\d{2}.*$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 
-export function dateOfSerial(serial: number): string | undefined {
-  if (!(serial >= SERIALS.min && serial <= SERIALS.max)) return undefined;
+export function dateOfSerial(serial: number, { min, max } = SERIALS): string | undefined {
+  if (!(serial >= min && serial <= max)) return undefined;
   return new Date(SPREADSHEET_EPOCH + Math.floor(serial) * DAY_MS).toISOString().slice(0, 10);
 }
 

@@ -5,9 +5,9 @@ import { isFilled, tidy, type Sheet, type SheetRow } from './sheets';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
-/** Undoes `'=1` and `="007"`, which keep a spreadsheet from computing a cell. */
+/** Undoes `'=1`, `'007` and `="007"`, which keep a spreadsheet from computing a cell. */
 const unguard = (cell: string): string =>
-  cell.replace(/^'(?=[=+\-@＝＋－＠])/, '').replace(/^="([^"]*)"$/, '$1');
+  cell.replace(/^'(?=[=+\-@＝＋－＠]|\d+$)/, '').replace(/^="([^"]*)"$/, '$1');
 
 function parse(text: string, delimiter: string, maxRows: number): SheetRow[] {
   const rows: SheetRow[] = [];

@@ -5,6 +5,8 @@ import { UnusableFile } from './sheets';
 
 const OFFERED = ['UTF-8', 'GB18030', 'Big5', 'windows-1252', 'windows-1250'];
 const SURE_CONFIDENCE = 80;
+/** Confidence in these comes from the file's ASCII words, which read alike in every encoding. */
+const NEVER_SURE = /^(ISO-8859|windows)/;
 const EXAMPLE_LENGTH = 40;
 
 /** How the first cell that is not plain ASCII reads in each encoding that makes sense of it. */
@@ -31,7 +33,7 @@ export function decode(bytes: Buffer, given?: string): { text: string; question:
   if (!iconv.encodingExists(answer)) {
     throw new UnusableFile('invalid_input', 'validation.unknown', 'encoding');
   }
-  const open = (guess?.confidence ?? 0) < SURE_CONFIDENCE;
+  const open = !given && ((guess?.confidence ?? 0) < SURE_CONFIDENCE || NEVER_SURE.test(answer));
   const choices = choicesFor(bytes, answer).sort((a, b) => a.value.localeCompare(b.value));
   return {
     text: iconv.decode(bytes, answer),

@@ -22,8 +22,9 @@ const simplify = (heading: Cell): string =>
     .toLowerCase()
     .replace(/\([^)]*\)|\[[^\]]*\]|[^\p{L}\p{N}]/gu, '');
 
-// "Maintenance interval (months)" must not be read as days.
-const OTHER_TIME_UNIT = /[(（[]\s*(months?|weeks?|years?|hours?|h|个?月|周|年|小时)\s*[)）\]]/i;
+// "Maintenance interval (months)" must not be read as days, nor "单价（万元）" as yuan.
+const OTHER_UNIT =
+  /[(（[]\s*(?:in )?(months?|weeks?|years?|hours?|h|cents|thousands|个?月|周|年|小时|[万千]元)\s*[)）\]]/i;
 
 function headingsFor(kind: ImportKind, field: ImportField): string[] {
   const others: Partial<Record<ImportField, string>> = synonyms[kind];
@@ -79,7 +80,7 @@ export function mapColumns(
     mapping.set(field, index);
   }
   const isFree = (index: number): boolean =>
-    ![...mapping.values()].includes(index) && !OTHER_TIME_UNIT.test(columns[index]?.heading ?? '');
+    ![...mapping.values()].includes(index) && !OTHER_UNIT.test(columns[index]?.heading ?? '');
   for (const field of fields.filter((name) => chosen[name] === undefined)) {
     const matches = headingsFor(kind, field)
       .flatMap((wanted) => headings.flatMap((heading, at) => (heading === wanted ? [at] : [])))

@@ -1,7 +1,7 @@
 import type { DecimalMark } from '@after-sales/contract';
 
 const CURRENCY = String.raw`\p{Sc}|[A-Z]{1,2}\$|[A-Z]{3}`;
-const SIGNS = new RegExp(`^(?:${CURRENCY})|(?:${CURRENCY}|元|天|days?|pcs)$`, 'gu');
+const SIGNS = new RegExp(`^(?:${CURRENCY})|(?:${CURRENCY}|[元天个件套只]|days?|pcs)$`, 'gu');
 
 const NOTATIONS: Record<DecimalMark, RegExp> = {
   point: /^([+-]?)(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d+))?$/,

@@ -12,15 +12,28 @@ import { isFilled, UnusableFile, type Sheet, type SheetRow } from './sheets';
 import { isWorkbook, readWorkbook } from './workbook';
 
 const SHOWN_LENGTH = 80;
-const TOTALS = /^(totals?|grand total|sum|[合总小]\s*计)[:：]?$/i;
+const TOTALS = /^(totals?|grand total|sum|[合总]\s*计)\s*([:：].*)?$/i;
+const SUBTOTAL = /^(sub-?total|小\s*计)[:：]?$/i;
+const SIGN_OFF =
+  /^((prepared|approved|printed) (by|on)|制表|(制表|审核|打印|导出)(人|日期|时间))\s*[:：]/i;
 
 export interface Table extends Pick<ImportReport, 'columns' | 'questions' | 'totalsRow'> {
   headingRow: number;
   rows: SheetRow[];
 }
 
-const isRuledLine = ({ cells }: SheetRow): boolean =>
-  cells.every((cell) => /^[-=_`]*$/.test(String(cell)));
+/** What a printed report has between and under its records. */
+function isDecoration({ cells }: SheetRow): boolean {
+  const label = String(cells.find(isFilled));
+  const isRuledLine = cells.every((cell) => /^[-=_`]*$/.test(String(cell)));
+  return isRuledLine || SUBTOTAL.test(label) || SIGN_OFF.test(label);
+}
+
+/** Only figures follow the label, which tells it from a customer named Total. */
+function holdsTotals(row: SheetRow | undefined): boolean {
+  const [label = '', ...figures] = row?.cells.filter(isFilled).map(String) ?? [];
+  return TOTALS.test(label) && figures.every((figure) => /\d|^\P{L}*$/u.test(figure));
+}
 
 function openFile(
   bytes: Buffer,
@@ -53,10 +66,9 @@ export function readTable(bytes: Buffer, kind: ImportKind, options: ImportOption
   const repeatsHeadings = ({ cells }: SheetRow): boolean =>
     headings.cells.every((heading, at) => heading === (cells[at] ?? ''));
   const rows = sheet.rows.filter(
-    (row) => row.row > headings.row && !repeatsHeadings(row) && !isRuledLine(row)
+    (row) => row.row > headings.row && !repeatsHeadings(row) && !isDecoration(row)
   );
-  const endsInTotals = TOTALS.test(String(rows.at(-1)?.cells.find(isFilled)));
-  const totals = endsInTotals && rows.length > 1 ? rows.pop() : undefined;
+  const totals = holdsTotals(rows.at(-1)) && rows.length > 1 ? rows.pop() : undefined;
   if (rows.length > IMPORT_MAX_ROWS) throw new UnusableFile('too_large', 'import.file.tooManyRows');
 
   const exampleIn = (at: number): string =>

@@ -2,7 +2,7 @@ import { IMPORT_MAX_COLUMNS, IMPORT_MAX_UNPACKED_BYTES } from '@after-sales/cont
 import { read, set_cptable, SSF, type CellObject, type WorkSheet } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import { dateOfSerial } from './dates';
+import { DATE_CELL_SERIALS, dateOfSerial } from './dates';
 import { isFilled, tidy, UnusableFile, type Cell, type Sheet, type SheetRow } from './sheets';
 
 // Old XLS files keep their text in a code page.
@@ -47,7 +47,8 @@ function valueOf(cell: CellObject | undefined, epochDays: number): Cell {
   if (cell?.v instanceof Date) return cell.v.toISOString();
   if (typeof cell?.v !== 'number') return tidy(String(cell?.v ?? ''));
   const format = String(cell.z ?? '');
-  if (numberFormats.is_date(format)) return dateOfSerial(cell.v + epochDays) ?? cell.v;
+  if (numberFormats.is_date(format))
+    return dateOfSerial(cell.v + epochDays, DATE_CELL_SERIALS) ?? cell.v;
   // A format such as 000000 is how a spreadsheet keeps leading zeros.
   return /^00+$/.test(format) ? String(cell.v).padStart(format.length, '0') : cell.v;
 }
