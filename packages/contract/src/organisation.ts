@@ -5,8 +5,8 @@ import { route } from './route';
 function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
-    // PostgreSQL reads a bare offset with the opposite sign, so only named zones are taken.
-    return /^[A-Za-z]/.test(name);
+    // PostgreSQL reads a bare offset with the opposite sign, and CST is Chicago, not China.
+    return /^([a-z]+\/|(utc|gmt)$)/i.test(name);
   } catch {
     return false;
   }
