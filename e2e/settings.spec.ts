@@ -59,6 +59,12 @@ withMail(
 
     await company.addOrder('dispatched');
     await expect.poll(() => mailbox.mails.at(-1)).toContain('Subject: New job WO-');
+
+    await page.getByRole('link', { name: 'More' }).click();
+    await page.getByRole('link', { name: 'Settings' }).last().click();
+    await page.getByRole('button', { name: /^Remove the passkey/ }).click();
+    await page.getByRole('button', { name: 'Delete' }).click();
+    await expect(page.getByText(/^Added /)).toHaveCount(0);
   }
 );
 

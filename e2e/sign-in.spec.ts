@@ -25,6 +25,8 @@ test("the console's link sets up the organisation, and its code signs the admini
     await expect(page.getByRole('heading', { name: 'Ada Admin' })).toBeVisible();
 
     await page.getByRole('link', { name: 'Settings: Ada Admin' }).click();
+    await expect(page.getByRole('switch', { name: 'Service alerts' })).toBeVisible();
+    await expect(page.getByRole('switch', { name: 'Cost decisions' })).toHaveCount(0);
     await page.getByRole('button', { name: 'Sign out' }).click();
     await page.getByLabel('E-mail').fill('ada@example.com');
     await page.getByRole('button', { name: 'Continue' }).click();

@@ -24,6 +24,8 @@ export const settingsMessages = {
   'passkey.add': ['Add a passkey', '添加通行密钥'],
   'passkey.added': ['Added {{date}}', '添加于 {{date}}'],
   'passkey.remove': ['Remove the passkey added {{date}}', '移除 {{date}} 添加的通行密钥'],
+  'passkey.removeTitle': ['Delete this passkey?', '删除此通行密钥？'],
+  'passkey.removeMessage': ['It will no longer sign you in.', '删除后将无法再用它登录。'],
   'passkey.signIn': ['Sign in with a passkey', '使用通行密钥登录'],
   'passkey.failed': [
     'The device gave no passkey. Try again, or use a code.',

@@ -18,9 +18,10 @@ import { updateAccount } from '@/stores/session.store';
 
 type Choices = Pick<User, 'mutedTopics' | 'emailNotices'>;
 
+/** A switch shows only to those who are ever sent that topic. */
 const receivedWith: Record<NoticeTopic, Action> = {
-  orders: 'order.read',
-  costs: 'cost.read',
+  orders: 'order.act',
+  costs: 'order.work',
   parts: 'part.read',
   alerts: 'alert.manage',
 };

@@ -1,7 +1,7 @@
 import { passkeyRoutes } from '@after-sales/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Button, Card, Icon, IconButton, InlineError, Row, Text } from '@/components/ui';
+import { Button, Card, confirm, Icon, IconButton, InlineError, Row, Text } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useFormats } from '@/hooks/useFormats';
@@ -18,6 +18,13 @@ export function Passkeys(): ReactElement {
   });
   const removal = useApiMutation(passkeyRoutes.remove);
   const supported = supportsPasskeys();
+
+  async function remove(id: string): Promise<void> {
+    const question = { title: t('passkey.removeTitle'), message: t('passkey.removeMessage') };
+    if (await confirm({ ...question, confirmLabel: t('common.delete'), danger: true }))
+      removal.mutate({ params: { id } });
+  }
+
   return (
     <Card>
       <Text variant="small" color="secondary">
@@ -33,7 +40,7 @@ export function Passkeys(): ReactElement {
             icon="trash-outline"
             color="secondary"
             label={t('passkey.remove', { date: dateTime(createdAt) })}
-            onPress={() => removal.mutate({ params: { id } })}
+            onPress={() => void remove(id)}
           />
         </Row>
       ))}
