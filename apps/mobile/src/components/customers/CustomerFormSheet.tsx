@@ -1,7 +1,11 @@
 import { customerInputSchema, customerRoutes, type Customer } from '@after-sales/contract';
 import type { ReactElement } from 'react';
 import { FormSheet, TextField } from '@/components/forms';
-import { finishSaving, type RecordFormProps } from '@/components/master-data/record-form';
+import {
+  finishSaving,
+  useEditsTo,
+  type RecordFormProps,
+} from '@/components/master-data/record-form';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useT } from '@/hooks/useT';
 import { api } from '@/lib/api';
@@ -11,12 +15,13 @@ export function CustomerFormSheet({
   ...sheet
 }: RecordFormProps<Customer> & { customer?: Customer }): ReactElement {
   const t = useT();
+  const edits = useEditsTo(customer);
   const form = useApiForm({
     schema: customerInputSchema.omit({ active: true }),
     defaultValues: customer ?? { name: '', contactName: '', contactPhone: '', address: '' },
     onSubmit: (body, { id }) =>
       (customer
-        ? api(customerRoutes.update, { params: { id: customer.id }, body })
+        ? api(customerRoutes.update, { params: { id: customer.id }, body: edits(body) })
         : api(customerRoutes.create, { body: { ...body, id } })
       ).then(finishSaving(sheet, t)),
   });

@@ -7,7 +7,11 @@ import {
 import type { ReactElement } from 'react';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { DateField, FormSheet, TextField } from '@/components/forms';
-import { finishSaving, type RecordFormProps } from '@/components/master-data/record-form';
+import {
+  finishSaving,
+  useEditsTo,
+  type RecordFormProps,
+} from '@/components/master-data/record-form';
 import { SectionHeading, Text } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useT } from '@/hooks/useT';
@@ -37,12 +41,13 @@ export function MachineFormSheet({
   ...sheet
 }: MachineFormSheetProps): ReactElement {
   const t = useT();
+  const edits = useEditsTo(machine);
   const form = useApiForm({
     schema: equipmentInputSchema.omit({ active: true }),
     defaultValues: machine ?? { ...blankMachine, customerId: customer?.id ?? '' },
     onSubmit: (body, { id }) =>
       (machine
-        ? api(equipmentRoutes.update, { params: { id: machine.id }, body })
+        ? api(equipmentRoutes.update, { params: { id: machine.id }, body: edits(body) })
         : api(equipmentRoutes.create, { body: { ...body, id } })
       ).then(finishSaving(sheet, t)),
   });

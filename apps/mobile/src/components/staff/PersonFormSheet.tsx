@@ -9,7 +9,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { ChoiceField, FormSheet, TextField } from '@/components/forms';
-import { finishSaving, type RecordFormProps } from '@/components/master-data/record-form';
+import {
+  finishSaving,
+  useEditsTo,
+  type RecordFormProps,
+} from '@/components/master-data/record-form';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useCan } from '@/hooks/useCan';
 import { useT } from '@/hooks/useT';
@@ -28,6 +32,7 @@ export function PersonFormSheet({
 }: PersonFormSheetProps): ReactElement {
   const t = useT();
   const choosesRole = useCan()('user.administer') && !customer;
+  const edits = useEditsTo(person);
   const form = useApiForm({
     schema: userInputSchema.omit({ active: true, language: true }),
     defaultValues: person ?? {
@@ -39,7 +44,7 @@ export function PersonFormSheet({
     },
     onSubmit: (body, { id }) =>
       (person
-        ? api(userRoutes.update, { params: { id: person.id }, body })
+        ? api(userRoutes.update, { params: { id: person.id }, body: edits(body) })
         : api(userRoutes.create, { body: { ...body, id } })
       ).then(finishSaving(sheet, t)),
   });
