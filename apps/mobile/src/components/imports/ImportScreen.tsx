@@ -71,15 +71,16 @@ function ImportFlow({ kind, kinds }: { kind: ImportKind; kinds: ImportKind[] }):
   }
 
   const count = report ? report.created + report.updated : 0;
-  const ready =
-    count > 0 && !error && report?.errorCount === 0 && !report.questions.some(({ open }) => open);
+  // Until it is answered, rows count as wrong that need no correcting.
+  const hasOpenQuestion = report?.questions.some(({ open }) => open);
+  const ready = count > 0 && !error && report?.errorCount === 0 && !hasOpenQuestion;
   return (
     <Screen
       {...header}
       footer={
         report && (
           <Button
-            label={t('import.save', { count })}
+            label={ready ? t('import.save', { count }) : t('import.action')}
             disabled={!ready}
             loading={busy}
             onPress={work.save}
@@ -109,7 +110,7 @@ function ImportFlow({ kind, kinds }: { kind: ImportKind; kinds: ImportKind[] }):
                   onAnswer={(value) => work.answer(question.option, value)}
                 />
               ))}
-              <ImportOutcome kind={kind} report={report} />
+              {!hasOpenQuestion && <ImportOutcome kind={kind} report={report} />}
             </Stack>
             <ColumnMapping kind={kind} report={report} onMap={work.map} />
           </Columns>
