@@ -35,11 +35,13 @@ export function MachineListScreen(): ReactElement {
           edits && (
             <>
               <ImportExportActions kind="equipment" />
-              <HeaderAction
-                icon="qr-code-outline"
-                label={t('label.title')}
-                onPress={() => setPrinting(true)}
-              />
+              {filter.active !== 'false' && (
+                <HeaderAction
+                  icon="qr-code-outline"
+                  label={t('label.title')}
+                  onPress={() => setPrinting(true)}
+                />
+              )}
             </>
           )
         }

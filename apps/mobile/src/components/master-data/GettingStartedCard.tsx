@@ -20,33 +20,35 @@ export function GettingStartedCard(): ReactElement | null {
   return (
     <Stack gap="sm">
       <SectionHeading title={t('start.title')} />
-      <Card padding="xs" gap="none" edge="accent">
-        {needsMachine && (
-          <>
+      {(needsMachine || addsStaff) && (
+        <Card padding="xs" gap="none" edge="accent">
+          {needsMachine && (
+            <>
+              <MenuRow
+                icon="qr-code-outline"
+                title={t('start.machine')}
+                hint={t('start.machineHint')}
+                href="/equipment?add=1"
+              />
+              <MenuRow
+                icon="cloud-upload-outline"
+                title={t('start.import')}
+                hint={t('start.importHint')}
+                href="/imports?kind=equipment"
+              />
+            </>
+          )}
+          {needsEngineer && addsStaff && (
             <MenuRow
-              icon="qr-code-outline"
-              title={t('start.machine')}
-              hint={t('start.machineHint')}
-              href="/equipment?add=1"
+              icon="person-add-outline"
+              title={t('start.engineer')}
+              hint={t('start.engineerHint')}
+              href="/staff?add=1"
             />
-            <MenuRow
-              icon="cloud-upload-outline"
-              title={t('start.import')}
-              hint={t('start.importHint')}
-              href="/imports?kind=equipment"
-            />
-          </>
-        )}
-        {needsEngineer && addsStaff && (
-          <MenuRow
-            icon="person-add-outline"
-            title={t('start.engineer')}
-            hint={t('start.engineerHint')}
-            href="/staff?add=1"
-          />
-        )}
-        {needsEngineer && !addsStaff && <Notice message={t('start.askAdmin')} />}
-      </Card>
+          )}
+        </Card>
+      )}
+      {needsEngineer && !addsStaff && <Notice message={t('start.askAdmin')} />}
     </Stack>
   );
 }

@@ -6,8 +6,7 @@ import { useT } from '@/hooks/useT';
 import { InactiveBadge } from './InactiveBadge';
 import type { MasterList } from './RecordScreen';
 
-/** `add` opens the form, so that a link can lead straight to it. */
-export const LIST_FILTERS = ['q', 'sort', 'active', 'add'] as const;
+export const LIST_FILTERS = ['q', 'sort', 'active'] as const;
 export const ACTIVE_VALUES = ['true', 'false'] as const;
 
 interface ListFiltersProps {

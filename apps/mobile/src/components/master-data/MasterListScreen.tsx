@@ -8,6 +8,7 @@ import { useT } from '@/hooks/useT';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { LIST_FILTERS, ListFilters, RecordCard } from './ListParts';
 import type { MasterList } from './RecordScreen';
+import { useAddForm } from './useAddForm';
 
 interface MasterListScreenProps<Item> extends Pick<
   DataListProps<Item>,
@@ -47,10 +48,10 @@ export function MasterListScreen<Item extends { id: string; active: boolean }>({
 }: MasterListScreenProps<Item>): ReactElement {
   const t = useT();
   const [filters, setFilters] = useUrlFilters(LIST_FILTERS);
+  const [isAdding, setAdding] = useAddForm();
   const href = ({ id }: { id: string }) => `/${name}/${id}` as const;
   const add =
-    adding &&
-    ({ icon: 'add', label: adding.label, onPress: () => setFilters({ add: '1' }) } as const);
+    adding && ({ icon: 'add', label: adding.label, onPress: () => setAdding(true) } as const);
   return (
     <Screen
       title={t(`${name}.title`)}
@@ -77,11 +78,8 @@ export function MasterListScreen<Item extends { id: string; active: boolean }>({
         sorting={{ value: sort, onChange: (next) => setFilters({ sort: next }) }}
         empty={{ icon, title: t(`${name}.empty`), hint: emptyHint, action: add }}
       />
-      {adding && filters.add !== undefined && (
-        <adding.Form
-          onClose={() => setFilters({ add: '' })}
-          onSaved={(item) => router.push(href(item))}
-        />
+      {adding && isAdding && (
+        <adding.Form onClose={() => setAdding(false)} onSaved={(item) => router.push(href(item))} />
       )}
     </Screen>
   );

@@ -54,7 +54,7 @@ export function StaffListScreen(): ReactElement {
         },
         { title: t('staff.role'), sort: 'role', cell: ({ role }) => t(`role.${role}`) },
         { title: t('field.email'), sort: 'email', flex: 2, cell: ({ email }) => email },
-        { title: t('field.phone'), minor: true, cell: ({ phone }) => phone },
+        { title: t('field.phone'), flex: 1.2, minor: true, cell: ({ phone }) => phone },
         {
           title: t('field.customer'),
           minor: true,
