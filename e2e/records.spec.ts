@@ -28,7 +28,9 @@ test('a manager finds a record, corrects it and exports both copies', async ({ c
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue('轴承');
   await page.getByRole('button', { name: 'Filters' }).click();
-  await page.getByLabel('Completed from', { exact: true }).pressSequentially('05022020');
+  await page.getByLabel('Completed from', { exact: true }).pressSequentially('050220');
+  await expect(page.getByText('Enter a real date.')).toBeVisible();
+  await page.keyboard.type('20');
   await expect(page).toHaveURL(/from=2020-05-02/);
   await page.getByText(order.number).click();
 

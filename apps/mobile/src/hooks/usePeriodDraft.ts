@@ -8,7 +8,8 @@ export function usePeriodDraft(value: Period, onChange: (period: Period) => void
   const t = useT();
   const [draft, setDraft] = useState<Period>();
   const shown = draft ?? value;
-  const errors = describeIssues(periodQuery.safeParse(shown).error?.issues ?? [], t);
+  const { error } = periodQuery.safeParse(shown, { reportInput: true });
+  const errors = describeIssues(error?.issues ?? [], t);
 
   function choose(period: Period): void {
     const valid = periodQuery.safeParse(period).success;

@@ -15,20 +15,20 @@ import { useT } from '@/hooks/useT';
 import type { OrderProps } from '../order.utils';
 import { Stars } from '../Stars';
 
-/** Enough of a symptom to find its entry in the library. */
-const SEARCHED_START = /.{0,60}/u;
+/** Enough of a symptom to recognise its entry, and to find it in the library. */
+const SYMPTOM_START = /.{0,60}/u;
 
 /** Nothing shows for an entry that has since been deleted. */
 function LinkedFault({ id }: { id: string }): ReactElement | null {
   const t = useT();
   const { data } = useOfflineQuery(faultEntryRoutes.get, { params: { id } });
   if (!data) return null;
-  const query = { q: SEARCHED_START.exec(data.symptom)?.[0] };
+  const q = SYMPTOM_START.exec(data.symptom)?.[0];
   return (
     <FactRow
       label={t('taskReport.faultLink')}
-      value={data.symptom}
-      href={routeUrl({ path: '/knowledge' }, { query })}
+      value={q === data.symptom ? q : `${q}…`}
+      href={routeUrl({ path: '/knowledge' }, { query: { q } })}
     />
   );
 }
