@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { costCategories, costLineSchema, costReason, payers } from './costs';
+import { costCategories, costLineSchema, costReason, payers, unambiguousNumber } from './costs';
 import { decimal, id, text } from './fields';
 import { listQuery, MAX_PAGE_SIZE, pageOf } from './lists';
 import { orderSummarySchema } from './orders';
@@ -31,7 +31,7 @@ export const costNoteInputSchema = z.object({
   kind: z.enum(noteKinds),
   category: z.enum(costCategories),
   payer: z.enum(payers),
-  amount: decimal({ places: 2, min: 0.01, max: 1_000_000_000 }),
+  amount: unambiguousNumber.pipe(decimal({ places: 2, min: 0.01, max: 1_000_000_000 })),
   reason: costReason,
 });
 

@@ -82,6 +82,26 @@ describe('adding a line', () => {
     expect((await costsOf(order)).lines).toHaveLength(4);
   });
 
+  test('a price typed with a thousands separator is refused, not read as a fraction', async () => {
+    const { admin } = company;
+    const [order, settled] = [await company.addOrder('on_site'), await company.addOrder('settled')];
+    const note = { kind: 'debit', category: 'travel', payer: 'customer', reason: 'Hotel' };
+    for (const typed of ['1,200', '１，２００', '1,200.50']) {
+      const replies = await Promise.all([
+        tryAdd(order, { unitPrice: typed }),
+        admin.send(rateCardRoutes.update, { body: { dailyAllowance: typed } }),
+        admin.send(partRoutes.create, { body: { code: 'P-1', name: 'Pump', unitPrice: typed } }),
+        admin.send(settlementRoutes.addNote, {
+          body: { ...note, workOrderId: settled.id, amount: typed },
+        }),
+      ]);
+      expect(replies.flatMap(({ error }) => Object.values(error.fields))).toEqual(
+        Array(4).fill(expect.stringContaining('thousands separator'))
+      );
+    }
+    expect((await add(order, { unitPrice: '1200,50' })).unitPrice).toBe('1200.50');
+  });
+
   test('a rate or a part fills the price, and the line keeps its copy', async () => {
     const order = await company.addOrder('on_site');
     const distance = {

@@ -1,7 +1,7 @@
 import {
   costLineInputSchema,
   costQuantity,
-  price,
+  typedPrice,
   type CostCategory,
   type CostLine,
   type CostLineInput,
@@ -102,6 +102,9 @@ export function amountOf(
   quantity: string,
   unitPrice: string | null | undefined
 ): string | undefined {
-  const [count, each] = [costQuantity.safeParse(quantity).data, price.safeParse(unitPrice).data];
+  const [count, each] = [
+    costQuantity.safeParse(quantity).data,
+    typedPrice.safeParse(unitPrice).data,
+  ];
   return count && each ? lineAmount(count, each) : undefined;
 }
