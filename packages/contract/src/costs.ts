@@ -76,6 +76,19 @@ export const unambiguousNumber = z
 export const typedPrice = unambiguousNumber.pipe(price);
 export const costQuantity = unambiguousNumber.pipe(decimal({ places: 3, min: 0.001, max: 10_000 }));
 
+const MAX_HOURS = 1000;
+const timeLimits: Partial<Record<RateKind, number>> = {
+  labourHour: MAX_HOURS,
+  overtimeHour: MAX_HOURS,
+  travelHour: MAX_HOURS,
+  dailyAllowance: 366,
+};
+
+/** 9,000 is a possible distance, but a slip of the finger as hours or days. */
+export function isTooMuchTime(quantity: string, rate: RateKind | null | undefined): boolean {
+  return Number(quantity) > ((rate && timeLimits[rate]) ?? Infinity);
+}
+
 export const costReason = text(1, 500);
 
 const editableFields = z.object({
@@ -97,11 +110,12 @@ export const costLineInputSchema = editableFields
     partId: blankable(id),
     visitId: blankable(id),
   })
-  .superRefine(({ category, rate, partId, unitPrice }, context) => {
+  .superRefine(({ category, rate, partId, quantity, unitPrice }, context) => {
     const refuse = (field: string, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
     if (rate && categoryOfRate[rate] !== category) refuse('rate', 'validation.otherCategory');
     if (partId && category !== 'parts') refuse('partId', 'validation.otherCategory');
+    if (isTooMuchTime(quantity, rate)) refuse('quantity', 'validation.tooMuchTime');
     if (unitPrice == null && !rate && !partId) refuse('unitPrice', 'validation.required');
   });
 export type CostLineInput = z.output<typeof costLineInputSchema>;

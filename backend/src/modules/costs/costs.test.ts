@@ -82,6 +82,21 @@ describe('adding a line', () => {
     expect((await costsOf(order)).lines).toHaveLength(4);
   });
 
+  test('9,000 can be kilometres, but not hours or days, in a new line or an edit', async () => {
+    const order = await company.addOrder('on_site');
+    const travel = (rate, quantity = '9000') =>
+      tryAdd(order, { category: 'travel', rate, quantity });
+    expect((await travel('kilometre')).status).toBe(200);
+    const { body: line } = await travel('travelHour', '9');
+    for (const { error } of [
+      await travel('travelHour'),
+      await travel('dailyAllowance'),
+      await edit(line, { quantity: '9000' }),
+    ]) {
+      expect(error.fields).toEqual({ quantity: expect.stringContaining('too long') });
+    }
+  });
+
   test('a price typed with a thousands separator is refused, not read as a fraction', async () => {
     const { admin } = company;
     const [order, settled] = [await company.addOrder('on_site'), await company.addOrder('settled')];

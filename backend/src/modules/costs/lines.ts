@@ -1,4 +1,9 @@
-import type { CostLineInput, costLineRoutes, RouteBody } from '@after-sales/contract';
+import {
+  isTooMuchTime,
+  type CostLineInput,
+  type costLineRoutes,
+  type RouteBody,
+} from '@after-sales/contract';
 import {
   lineAmount,
   mayEditLine,
@@ -124,6 +129,9 @@ export function editLine(
     if (line.partRequestId && (quantity !== line.quantity || unitPrice !== line.unitPrice)) {
       const field = quantity === line.quantity ? 'unitPrice' : 'quantity';
       throw invalidField(field, 'validation.fixedByStore');
+    }
+    if (quantity !== line.quantity && isTooMuchTime(quantity, line.rate)) {
+      throw invalidField('quantity', 'validation.tooMuchTime');
     }
     if (payer !== line.payer && !changes.payerReason) {
       throw invalidField('payerReason', 'validation.payerReason');

@@ -74,6 +74,10 @@ export const costMessages = {
     'Leave out the thousands separator, or use a point for decimals.',
     '请去掉千位分隔符，小数请使用小数点。',
   ],
+  'validation.tooMuchTime': [
+    'This is too long for one line. Check the number.',
+    '时长超出单条明细的上限，请核对数字。',
+  ],
   'validation.otherCategory': ['This belongs to another category.', '该项属于其他费用类别。'],
   'validation.noRate': [
     'The rate card has no price for this. Enter one.',
