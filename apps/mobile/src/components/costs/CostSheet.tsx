@@ -30,8 +30,10 @@ import { useOfflineCatalogue } from '@/hooks/useOfflineCatalogue';
 import { useT } from '@/hooks/useT';
 import {
   amountOf,
+  changesTo,
   costFormSchema,
   kindsOf,
+  questionsOf,
   startingValues,
   type CostDraft,
   type CostKind,
@@ -95,15 +97,8 @@ export function CostSheet({
   const fromStore = Boolean(line?.partRequestId);
 
   async function save(input: CostLineInput, id: string): Promise<void> {
-    const {
-      rate = null,
-      receiptKey = null,
-      quantity,
-      unitPrice,
-      note,
-      payer,
-      paidByEngineer,
-    } = input;
+    const { payer, payerReason, ...figures } = input;
+    const { rate = null, receiptKey, quantity } = figures;
     const name = costLineTitle(
       line ?? {
         category,
@@ -114,10 +109,8 @@ export function CostSheet({
       t
     );
     const step = { workOrderId, fileKeys: receiptKey ? [receiptKey] : [] };
-    const payerReason = payer === usualPayer ? undefined : input.payerReason;
     if (line) {
-      const figures = fromStore ? {} : { quantity, unitPrice, receiptKey, paidByEngineer };
-      const body = { ...figures, note, payer, payerReason };
+      const body = changesTo(line, input);
       const label = t('costs.editNamed', { name });
       await write({
         ...step,
@@ -127,35 +120,37 @@ export function CostSheet({
       });
     } else {
       // The usual payer is left to the server, whose copy of the warranty may be newer.
-      const body = { ...input, id, payerReason, payer: payerReason ? payer : undefined };
+      const body = { ...figures, id, ...(payer !== usualPayer && { payer, payerReason }) };
       const label = `${name}, ${costLineQuantity({ quantity, rate }, t)}`;
       await write({ ...step, route: costLineRoutes.create, input: { body }, label });
     }
     onClose();
   }
 
+  const rules = {
+    workOrderId,
+    draft,
+    payer: usualPayer,
+    manages,
+    rates,
+    partPrice: part?.unitPrice,
+  };
   const form = useApiForm({
-    schema: costFormSchema({
-      workOrderId,
-      draft,
-      payer: usualPayer,
-      needsReceipt: !manages && !line,
-      hasPrice: (rate) => Boolean(rates?.[rate]),
-    }),
+    schema: costFormSchema(rules),
     defaultValues: startingValues(draft, defaultPayer),
     onSubmit: (input, { id }) => save(input, id),
   });
   const { control } = form;
-  const [kind, quantity, unitPrice, payer, partId] = useWatch({
+  const [kind, quantity, unitPrice, payer, partId, paidByEngineer] = useWatch({
     control,
-    name: ['kind', 'quantity', 'unitPrice', 'payer', 'partId'],
+    name: ['kind', 'quantity', 'unitPrice', 'payer', 'partId', 'paidByEngineer'],
   });
-  const isReceipt = category === 'travel' && kind === 'priced';
-  const isOneReceipt = isReceipt && (line?.quantity ?? '1') === '1';
-  const partPrice = partId ? part?.unitPrice : undefined;
-  const listPrice = kind === 'priced' ? partPrice : rates?.[kind];
-  const asksPrice = !fromStore && (manages || !listPrice);
-  const usedPrice = unitPrice || listPrice;
+  const answers = { kind, partId, paidByEngineer };
+  const { asksWhoPaid, asksReceipt, asksPrice, knownPrice } = questionsOf(rules, answers);
+  const isExpense = asksReceipt && category === 'travel';
+  const isOneReceipt = isExpense && (line?.quantity ?? '1') === '1';
+  const usedPrice = (asksPrice && unitPrice) || knownPrice;
+  const receipt = <ReceiptField control={control} name="receiptKey" label={t('cost.receipt')} />;
   const amount = fromStore ? line?.amount : amountOf(quantity, usedPrice);
 
   function changeKind(next: CostKind): void {
@@ -219,7 +214,7 @@ export function CostSheet({
           }}
         />
       )}
-      {isReceipt && <ReceiptField control={control} name="receiptKey" label={t('cost.receipt')} />}
+      {isExpense && receipt}
       {!fromStore && !isOneReceipt && (
         <TextField
           control={control}
@@ -234,8 +229,8 @@ export function CostSheet({
           name="unitPrice"
           keypad="decimal"
           label={t(isOneReceipt ? 'costForm.receiptAmount' : 'cost.unitPrice')}
-          optional={Boolean(listPrice) && !line}
-          placeholder={listPrice ?? undefined}
+          optional={Boolean(knownPrice) && !line}
+          placeholder={knownPrice}
         />
       ) : (
         <FactRow mono label={t('cost.unitPrice')} value={usedPrice && formats.money(usedPrice)} />
@@ -243,7 +238,7 @@ export function CostSheet({
       {!isOneReceipt && (
         <FactRow mono label={t('cost.amount')} value={amount && formats.money(amount)} />
       )}
-      {category !== 'labour' && kind !== 'travelHour' && !fromStore && (
+      {asksWhoPaid && (
         <SwitchField
           control={control}
           name="paidByEngineer"
@@ -251,6 +246,7 @@ export function CostSheet({
           hint={t('costForm.paidHint')}
         />
       )}
+      {asksReceipt && !isExpense && receipt}
       <TextField
         control={control}
         name="note"
