@@ -35,7 +35,8 @@ function withChanges(line: ShownLine, changes: RouteBody<typeof costLineRoutes.u
   const unitPrice = roundMoney(changes.unitPrice ?? line.unitPrice);
   const amount = lineAmount(quantity, unitPrice);
   const reopened = { status: 'pending', rejectionReason: null, waiting: true } as const;
-  return { ...line, ...changes, quantity, unitPrice, amount, ...reopened };
+  const { payer = line.payer } = changes;
+  return { ...line, ...changes, payer, quantity, unitPrice, amount, ...reopened };
 }
 
 /** An order's lines with the engineer's unsent additions, edits and withdrawals laid over them. */
