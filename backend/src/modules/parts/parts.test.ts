@@ -184,7 +184,10 @@ test('a return is limited to the issue and valued at its price', async () => {
   await storekeeper.call(partRoutes.update, { params: { id: part.id }, body: { unitPrice: '1' } });
   await act('return', asked, { quantity: 1 });
 
-  expect((await act('return', asked, { quantity: 3 })).error.code).toBe('return_exceeds_issue');
+  expect((await act('return', asked, { quantity: 3 })).error).toMatchObject({
+    code: 'return_exceeds_issue',
+    fields: { quantity: expect.any(String) },
+  });
   expect((await linesOf(order)).map(({ amount }) => amount)).toContain('-9000.05');
   expect(await partsUsedOn(company.server.ctx, order.id)).toEqual([
     { code: part.code, name: part.name, unit: 'pcs', quantity: 2 },

@@ -161,7 +161,7 @@ export function returnParts(
     if (await wasMoved(ctx, move)) return undefined;
     const returnedQuantity = request.returnedQuantity + quantity;
     if (request.status !== 'issued' || returnedQuantity > request.quantity) {
-      throw new Refusal('return_exceeds_issue');
+      throw new Refusal('return_exceeds_issue', { quantity: 'error.return_exceeds_issue' });
     }
     await moveStock(ctx, actor, [{ ...move, delta: quantity }]);
     if (order) await creditReturnedPart(ctx, actor, order, { partRequestId: id, quantity });

@@ -4,7 +4,7 @@ import {
   partReturnSchema,
   type PartRequest,
 } from '@after-sales/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormSheet, TextField } from '@/components/forms';
 import { finishSaving } from '@/components/master-data/record-form';
 import { Button, confirm, InlineError, Row, Stack, toast } from '@/components/ui';
@@ -83,6 +83,14 @@ export function RequestActions({ request }: { request: PartRequest }): ReactElem
   const { id, status, quantity, unit, partName, requesterName } = request;
   const issued = status === 'issued';
 
+  // "Insufficient stock" is no longer true once enough has come in.
+  const inStock = request.stock >= quantity;
+  const forgetRefusal = issue.reset;
+  useEffect(() => {
+    if (inStock) forgetRefusal();
+  }, [inStock, forgetRefusal]);
+  const lastTried = approve.submittedAt > issue.submittedAt ? approve : issue;
+
   // Asking first keeps a double tap off the next request, which slides into this one's place.
   async function askAndIssue(): Promise<void> {
     const question = {
@@ -97,7 +105,7 @@ export function RequestActions({ request }: { request: PartRequest }): ReactElem
 
   return (
     <Stack grow gap="sm" justify="center">
-      {!issued && <InlineError error={issue.error ?? approve.error} />}
+      {!issued && <InlineError error={lastTried.error} />}
       <Row wrap justify="flex-end">
         {!issued && (
           <Button
