@@ -4,7 +4,7 @@ import {
   rejectionSchema,
   type CostLine,
 } from '@after-sales/contract';
-import { dotted, costLineTitle } from '@after-sales/locales';
+import { dotted, costLineTitle, type MessageKey } from '@after-sales/locales';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FormSheet, TextField } from '@/components/forms';
@@ -67,6 +67,11 @@ export function DecisionButtons({
   );
 }
 
+function rejectionHint({ returnOfId, partRequestId }: CostLine): MessageKey {
+  if (returnOfId) return 'costs.rejectReturnHint';
+  return partRequestId ? 'costs.rejectStoreHint' : 'costs.rejectHint';
+}
+
 export function RejectSheet({
   line,
   onClose,
@@ -100,7 +105,7 @@ export function RejectSheet({
         control={form.control}
         name="reason"
         label={t('field.reason')}
-        hint={t(line.partRequestId ? 'costs.rejectStoreHint' : 'costs.rejectHint')}
+        hint={t(rejectionHint(line))}
       />
     </FormSheet>
   );

@@ -51,8 +51,8 @@ export function LineFacts({ line, inTable }: LineProps & { inTable?: boolean }):
   );
   const facts = (
     <Stack grow gap="none">
-      <Row align="flex-start">
-        <Text grow variant="label">
+      <Row wrap align="flex-start" justify="flex-end" style={styles.heading}>
+        <Text variant="label" style={styles.title}>
           {costLineTitle(line, t)}
         </Text>
         {!inTable && (
@@ -91,6 +91,9 @@ export function LineFacts({ line, inTable }: LineProps & { inTable?: boolean }):
 }
 
 const styles = StyleSheet.create({
+  heading: { rowGap: 0 },
+  // A long name takes the whole width, and the amount moves below it.
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   amount: { flexShrink: 0 },
   cell: { paddingVertical: space.xs },
   struck: { textDecorationLine: 'line-through' },

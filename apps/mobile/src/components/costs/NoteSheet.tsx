@@ -84,7 +84,7 @@ export function NoteSheet({ statement, costs, onClose }: NoteSheetProps): ReactE
         control={control}
         name="reason"
         label={t('field.reason')}
-        hint={t('costNote.final')}
+        hint={t(payer === 'customer' ? 'costNote.finalAndShared' : 'costNote.final')}
       />
     </FormSheet>
   );

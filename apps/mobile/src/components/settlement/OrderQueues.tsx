@@ -1,6 +1,6 @@
 import { settlementRoutes, type UnsettledOrder } from '@after-sales/contract';
 import { dotted } from '@after-sales/locales';
-import { settlementBlockers, settlesUnratedAt, sumMoney } from '@after-sales/rules';
+import { exceeds, settlementBlockers, settlesUnratedAt, sumMoney } from '@after-sales/rules';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Footer } from '@/components/common/Screen';
@@ -58,11 +58,11 @@ function useOrderQueue(state: 'ready' | 'waiting') {
         <Row gap="none">
           {lead}
           <OrderLink {...order} />
-          <Text variant="mono">{formats.money(order.total)}</Text>
         </Row>
         <Text variant="small" color="secondary">
           {dotted(t(`orderType.${order.type}`), order.assigneeName, formats.day(order.completedAt))}
         </Text>
+        <FactRow mono label={t('cost.total')} value={formats.money(order.total)} />
         {rest}
       </Card>
     ),
@@ -90,10 +90,14 @@ export function ReadyOrders(): ReactElement {
   const settling = useMutation({
     async mutationFn(workOrderIds: string[]) {
       const title = t('settle.manyTitle', { count, amount: formats.money(total) });
-      if (
-        !(await confirm({ title, message: t('settle.locks'), confirmLabel: t('order.do.settle') }))
-      )
-        return;
+      const uncharged = selection.chosen.filter((order) => !exceeds(order.total, '0')).length;
+      const warnings = [
+        uncharged > 0 && t('settle.uncharged', { count: uncharged }),
+        t('settle.locks'),
+        t('settle.rejectsRequests'),
+      ];
+      const message = warnings.filter(Boolean).join('\n');
+      if (!(await confirm({ title, message, confirmLabel: t('order.do.settle') }))) return;
       const { settled, skipped } = await api(settlementRoutes.settleMany, {
         body: { workOrderIds },
       });
