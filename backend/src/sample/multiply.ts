@@ -30,10 +30,10 @@ const TABLES = [
 ] as const;
 
 type Row = Record<string, unknown>;
-type Rows = Record<(typeof TABLES)[number][0], Row[]>;
+type TableName = (typeof TABLES)[number][0];
 
 interface Original {
-  json: string;
+  rows: Record<TableName, Row[]>;
   isOpen: boolean;
   createdAt: string;
   /** Text to swap in a copy. */
@@ -57,7 +57,7 @@ function readOriginals(ctx: Context): Promise<Original[]> {
     )
   );
   return ctx.db.execute<Original & Row>(sql`
-    select jsonb_build_object(${sql.join(tables, sql`, `)})::text as json,
+    select jsonb_build_object(${sql.join(tables, sql`, `)}) as rows,
       o.status not in ('settled', 'cancelled') as "isOpen", o.created_at as "createdAt",
       json_build_object('machineId', e.id, 'serialNo', e.serial_no, 'model', e.model,
         'customerId', c.id, 'customerName', c.name, 'engineerId', u.id, 'engineerName', u.name,
@@ -67,11 +67,52 @@ function readOriginals(ctx: Context): Promise<Original[]> {
     where o.follow_up_of_id is null order by o.created_at`);
 }
 
-/** Swaps whole JSON strings: a name, an id, a date or time, or a document number. */
-const SWAPPED = /"(?:(\d{4}-\d\d-\d\d)(T[^"]*)?|([A-Z]{2})-\d{8}-\d+|(?:[^"\\]|\\.)*)"/g;
+/** A whole JSON string, which may be a name, an id, a date or time, or a document number. */
+const JSON_STRING = /"((?:[^"\\]|\\.)*)"/;
+const DATE_OR_TIME = /^\d{4}-\d\d-\d\d(T|$)/;
+const DOCUMENT_NUMBER = /^[A-Z]{2}-\d{8}-\d+$/;
 
+/** An original cut up once, so that a copy only has to fill in its gaps. */
+function patternOf({ rows, ...original }: Original) {
+  const ids = Object.values(rows).flatMap((some) => some.map(({ id }) => id));
+  const named = new Set([...ids, ...Object.values(original.names)]);
+  const gaps = new Set<string>();
+  const tables = TABLES.map(([table]) => {
+    // The text that stays is at even places, and the values to swap are between.
+    const pieces = [''];
+    for (const [at, piece] of JSON.stringify(rows[table]).split(JSON_STRING).entries()) {
+      const isString = at % 2 === 1;
+      const isGap = named.has(piece) || DATE_OR_TIME.test(piece) || DOCUMENT_NUMBER.test(piece);
+      if (isString && isGap) {
+        gaps.add(piece);
+        pieces.push(piece, '');
+      } else pieces[pieces.length - 1] += isString ? `"${piece}"` : piece;
+    }
+    return { table, pieces };
+  });
+  return { ...original, gaps, tables };
+}
+
+type Pattern = ReturnType<typeof patternOf>;
+
+/** Makes each table's rows as the members of a JSON array. */
 function copier(fleet: Fleet, lastNumbers: Map<string, number>, random: Random) {
-  return ({ json, names, createdAt }: Original, daysBack: number): Rows => {
+  const derived: Partial<Record<TableName, (row: Row) => Row>> = {
+    work_orders(order) {
+      const contactPhone =
+        order.source === 'qr'
+          ? `137${random.between(10_000_000, 99_999_999)}`
+          : order.contact_phone;
+      const worded = { ...order, contactName: order.contact_name, contactPhone };
+      return { contact_phone: contactPhone, search: searchWordsOf(worded as OrderRow) };
+    },
+    records({ snapshot }) {
+      const { contentHash, search } = recordRowOf(snapshot as Snapshot);
+      return { content_hash: contentHash, search };
+    },
+  };
+
+  return ({ gaps, tables, names, createdAt }: Pattern, daysBack: number): string[] => {
     const [machine, engineer] = [random.skewed(fleet.machines), random.pick(fleet.engineers)];
     const swaps = new Map<string | null, string>([
       [names.machineId, machine.id],
@@ -83,36 +124,27 @@ function copier(fleet: Fleet, lastNumbers: Map<string, number>, random: Random) 
       [names.engineerName, engineer.name],
       [names.token, randomToken()],
     ]);
-    for (const rows of Object.values(JSON.parse(json) as Rows)) {
-      for (const { id } of rows) if (typeof id === 'string') swaps.set(id, newId());
-    }
     const day = calendarDateAt(new Date(Date.parse(createdAt) - daysBack * DAY), SAMPLE_TIME_ZONE);
-    const text = json.replace(SWAPPED, (quoted, date?: string, time?: string, prefix?: string) => {
-      const value = quoted.slice(1, -1);
-      if (date)
-        return `"${new Date(Date.parse(date) - daysBack * DAY).toISOString().slice(0, 10)}${time ?? ''}"`;
-      if (prefix && !swaps.has(value)) {
-        const series = `${prefix}-${day.replaceAll('-', '')}`;
-        const last = (lastNumbers.get(series) ?? 0) + 1;
-        lastNumbers.set(series, last);
-        swaps.set(value, `${series}-${String(last).padStart(3, '0')}`);
+    function replacementOf(value: string): string {
+      if (DATE_OR_TIME.test(value)) {
+        const moved = new Date(Date.parse(value.slice(0, 10)) - daysBack * DAY);
+        return moved.toISOString().slice(0, 10) + value.slice(10);
       }
-      return swaps.has(value) ? `"${swaps.get(value)}"` : quoted;
-    });
+      if (!DOCUMENT_NUMBER.test(value)) return newId();
+      const series = `${value.slice(0, 2)}-${day.replaceAll('-', '')}`;
+      const last = (lastNumbers.get(series) ?? 0) + 1;
+      lastNumbers.set(series, last);
+      return `${series}-${String(last).padStart(3, '0')}`;
+    }
+    for (const value of gaps) if (!swaps.has(value)) swaps.set(value, replacementOf(value));
 
-    const rows = JSON.parse(text) as Rows;
-    for (const order of rows.work_orders) {
-      if (order.source === 'qr')
-        order.contact_phone = `137${random.between(10_000_000, 99_999_999)}`;
-      const { contact_name: contactName, contact_phone: contactPhone } = order;
-      order.search = searchWordsOf({ ...order, contactName, contactPhone } as OrderRow);
-    }
-    for (const line of rows.cost_lines) line.part_request_id = null;
-    for (const record of rows.records) {
-      const { contentHash, search } = recordRowOf(record.snapshot as Snapshot);
-      Object.assign(record, { content_hash: contentHash, search });
-    }
-    return rows;
+    return tables.map(({ table, pieces }) => {
+      const json = pieces.map((piece, at) => (at % 2 ? `"${swaps.get(piece)}"` : piece)).join('');
+      const derive = derived[table];
+      if (!derive) return json.slice(1, -1);
+      const rows = JSON.parse(json) as Row[];
+      return rows.map((row) => JSON.stringify(Object.assign(row, derive(row)))).join();
+    });
   };
 }
 
@@ -125,8 +157,9 @@ export async function multiplyOrders(
   random: Random
 ): Promise<void> {
   const originals = await readOriginals(ctx);
+  for (const line of originals.flatMap(({ rows }) => rows.cost_lines)) line.part_request_id = null;
   const [open, closed] = [true, false].map((wanted) =>
-    originals.filter(({ isOpen }) => isOpen === wanted)
+    originals.filter(({ isOpen }) => isOpen === wanted).map(patternOf)
   );
   const lastNumbers = new Map(
     (await ctx.db.select().from(counters)).map(({ series, last }) => [series, last])
@@ -136,7 +169,7 @@ export async function multiplyOrders(
   );
   const copy = copier(fleet, lastNumbers, random);
 
-  function copyAt(index: number): Rows {
+  function copyAt(index: number): string[] {
     const isOpen = index >= count * 0.99;
     const original = random.pick((isOpen ? open : closed) ?? []);
     const age = Math.floor((Date.now() - Date.parse(original.createdAt)) / DAY);
@@ -144,11 +177,11 @@ export async function multiplyOrders(
     return copy(original, isOpen ? random.between(0, 10) : wantedAge - age);
   }
 
-  const save = (copies: Rows[]): Promise<void> =>
+  const save = (copies: string[][]): Promise<void> =>
     ctx.transaction(async () => {
-      for (const [name] of TABLES) {
+      for (const [at, [name]] of TABLES.entries()) {
         const [table, columns] = [sql.identifier(name), columnsOf.get(name)];
-        const json = JSON.stringify(copies.flatMap((rows) => rows[name]));
+        const json = `[${copies.flatMap((tables) => tables[at] || []).join()}]`;
         await ctx.db.execute(sql`insert into ${table} (${columns})
           select ${columns} from json_populate_recordset(null::${table}, ${json})`);
       }
@@ -158,7 +191,7 @@ export async function multiplyOrders(
   const saving: Promise<void>[] = [];
   for (let start = 0; start < count; start += BATCH) {
     const size = Math.min(BATCH, count - start);
-    const copies: Rows[] = [];
+    const copies: string[][] = [];
     for (let offset = 0; offset < size; offset++) {
       copies.push(copyAt(start + offset));
       if (offset % 25 === 0) await new Promise(setImmediate);
