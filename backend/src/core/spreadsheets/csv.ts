@@ -1,4 +1,4 @@
-import { inBatches, type CellValue, type Sheet } from './sheet';
+import type { CellValue, Sheet } from './sheet';
 
 // Without it, Excel reads the file in the computer's own code page.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -11,11 +11,11 @@ function textField(value: CellValue): string {
   return /[",;\t\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 }
 
-export async function* csvOf<Row>({ columns, rows }: Sheet<Row>): AsyncGenerator<string> {
+export async function* csvOf<Row>({ columns, pages }: Sheet<Row>): AsyncGenerator<string> {
   const lineOf = (row: Row): string =>
     columns
       .map(({ type = 'text', value }) => (type === 'text' ? textField(value(row)) : value(row)))
       .join(',');
   yield `${BYTE_ORDER_MARK}${columns.map(({ heading }) => textField(heading)).join(',')}\r\n`;
-  for await (const batch of inBatches(rows)) yield `${batch.map(lineOf).join('\r\n')}\r\n`;
+  for await (const rows of pages) yield rows.map((row) => `${lineOf(row)}\r\n`).join('');
 }

@@ -5,7 +5,7 @@ import { csvOf } from './csv';
 import type { Sheet } from './sheet';
 import { xlsxOf } from './xlsx';
 
-export type { Sheet, SheetColumn } from './sheet';
+export { readAhead, type Sheet, type SheetColumn } from './sheet';
 
 const formats = {
   csv: { write: csvOf, mime: 'text/csv; charset=utf-8' },
@@ -23,7 +23,7 @@ interface Spreadsheet<Row> extends Sheet<Row> {
 
 /**
  * Streams rows as a download, reading them only as fast as the client takes the file. Read them
- * page by page and outside a transaction, so that a slow client holds no connection.
+ * outside a transaction, so that a slow client holds no connection.
  */
 export function sendSpreadsheet<Row>(
   reply: FastifyReply,

@@ -14,19 +14,23 @@ export interface SheetColumn<Row> {
 
 export interface Sheet<Row> {
   columns: readonly SheetColumn<Row>[];
-  rows: AsyncIterable<Row> | Iterable<Row>;
+  /** A few hundred rows at a time. */
+  pages: AsyncGenerator<Row[], void>;
 }
 
-export const BATCH_ROWS = 500;
-
-/** The rows in small batches. Other requests get their turn between two batches. */
-export async function* inBatches<Row>(rows: Sheet<Row>['rows']): AsyncGenerator<Row[], void> {
-  let batch: Row[] = [];
-  for await (const row of rows) {
-    if (batch.push(row) < BATCH_ROWS) continue;
-    yield batch;
-    batch = [];
+/** Reads page after page, each while the one before it is being written. */
+export async function* readAhead<Row, Cursor>(
+  readPage: (cursor?: Cursor) => Promise<{ items: Row[]; nextCursor: Cursor | null }>
+): AsyncGenerator<Row[], void> {
+  let page = await readPage();
+  while (page.nextCursor) {
+    const next = readPage(page.nextCursor);
+    // If the download is dropped first, nobody awaits it.
+    next.catch(() => {});
+    // The query leaves, and other requests get their turn.
     await setImmediate();
+    yield page.items;
+    page = await next;
   }
-  if (batch.length > 0) yield batch;
+  yield page.items;
 }

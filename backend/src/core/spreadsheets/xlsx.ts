@@ -1,4 +1,4 @@
-import { BATCH_ROWS, inBatches, type CellValue, type Sheet, type SheetColumn } from './sheet';
+import type { CellValue, Sheet, SheetColumn } from './sheet';
 import { zipOf, type ZipEntry } from './zip';
 
 /** A worksheet ends at row 1,048,576, so longer exports go on in the next one. */
@@ -99,21 +99,20 @@ function indexParts(paths: string[]): ZipEntry[] {
   ];
 }
 
-async function* partsOf<Row>({ columns, rows }: Sheet<Row>): AsyncGenerator<ZipEntry> {
-  const batches = inBatches(rows);
-  let next = await batches.next();
+async function* partsOf<Row>({ columns, pages }: Sheet<Row>): AsyncGenerator<ZipEntry> {
+  let next = await pages.next();
 
   async function* worksheet(): AsyncGenerator<string> {
     yield sheetStart(columns);
-    for (let written = 0; !next.done && written < ROWS_PER_SHEET; written += BATCH_ROWS) {
+    for (let written = 0; !next.done && written < ROWS_PER_SHEET;) {
       let xml = '';
-      for (const [at, row] of next.value.entries()) {
-        xml += `<row r="${written + at + 2}">`;
+      for (const row of next.value) {
+        xml += `<row r="${++written + 1}">`;
         for (const { type, value } of columns) xml += cellOf(type, value(row));
         xml += '</row>';
       }
       yield xml;
-      next = await batches.next();
+      next = await pages.next();
     }
     yield '</sheetData></worksheet>';
   }
@@ -126,7 +125,7 @@ async function* partsOf<Row>({ columns, rows }: Sheet<Row>): AsyncGenerator<ZipE
       yield [`xl/${path}`, worksheet()];
     } while (!next.done);
   } finally {
-    await batches.return();
+    await pages.return();
   }
   yield* indexParts(paths);
 }

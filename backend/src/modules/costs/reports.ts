@@ -9,7 +9,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Actor, Context } from '../../core/context';
 import { found } from '../../core/errors';
-import { sendSpreadsheet, type SheetColumn } from '../../core/spreadsheets';
+import { readAhead, sendSpreadsheet, type SheetColumn } from '../../core/spreadsheets';
 import {
   NO_MACHINE,
   sourcesOf,
@@ -70,7 +70,7 @@ export async function summariseReport(
 }
 
 type Position = [at: string, id: string];
-type PageOf<Row> = { rows: Row[] | null; end: Position | null };
+type PageOf<Row> = { items: Row[]; nextCursor: Position | null };
 
 /** The page's end is found apart from its rows, which may all be filtered out. */
 async function readPage<Row>(
@@ -78,7 +78,7 @@ async function readPage<Row>(
   actor: Actor,
   source: Source,
   group: string | undefined,
-  after: Position | null
+  after: Position | undefined
 ): Promise<PageOf<Row>> {
   const { table, alias, at } = source;
   const position = sql`${at}, ${alias}.id`;
@@ -91,29 +91,21 @@ async function readPage<Row>(
         order by ${position} limit ${PAGE_ROWS})
       select
         (select json_build_array(${position}) from page ${alias}
-          order by ${at} desc, ${alias}.id desc limit 1) as "end",
-        (select json_agg(exported) from (
+          order by ${at} desc, ${alias}.id desc limit 1) as "nextCursor",
+        (select coalesce(json_agg(exported), '[]') from (
           select ${source.details}, ${source.amount}::text as amount, ${alias}.day as date
           from page ${alias} ${source.joins} ${source.detailJoins}
-          where ${isInGroup(source, group)} order by ${position}, 1) exported) as rows`)
+          where ${isInGroup(source, group)} order by ${position}, 1) exported) as items`)
   );
 }
 
-async function* rowsOf<Row>(
+async function* pagesOf<Row>(
   ctx: Context,
   actor: Actor,
   query: CostReportQuery
-): AsyncGenerator<Row> {
+): AsyncGenerator<Row[], void> {
   for (const source of sourcesOf(actor, ctx.now(), query)) {
-    let page = await readPage<Row>(ctx, actor, source, query.group, null);
-    while (page.end) {
-      // The database reads the next page while this one is written.
-      const next = readPage<Row>(ctx, actor, source, query.group, page.end);
-      // If the download is dropped first, nobody awaits it.
-      next.catch(() => {});
-      yield* page.rows ?? [];
-      page = await next;
-    }
+    yield* readAhead((after?: Position) => readPage<Row>(ctx, actor, source, query.group, after));
   }
 }
 
@@ -180,7 +172,7 @@ export function sendReport(
         })),
         { heading: t('cost.currency'), value: () => actor.currency, width: 10 },
       ],
-      rows: rowsOf<Row>(ctx, actor, query),
+      pages: pagesOf<Row>(ctx, actor, query),
     });
   return query.kind === 'unsettled' ? send(unsettledColumns) : send(chargeColumns(t));
 }

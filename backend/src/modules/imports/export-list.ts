@@ -1,22 +1,13 @@
 import { importFields, type ImportField, type ImportKind } from '@after-sales/contract';
 import type { Translate } from '@after-sales/locales';
 import type { Actor, Context } from '../../core/context';
-import type { Sheet } from '../../core/spreadsheets';
+import { readAhead, type Sheet } from '../../core/spreadsheets';
 import { fieldTypes } from './field-types';
 import { lists } from './lists';
 import type { ExportedRow } from './lists/list.types';
 import { joinTags } from './reading/tags';
 
 const PAGE_ROWS = 250;
-
-async function* rowsOf(ctx: Context, actor: Actor, kind: ImportKind): AsyncGenerator<ExportedRow> {
-  let cursor: string | undefined;
-  do {
-    const page = await lists[kind].page(ctx, actor, { limit: PAGE_ROWS, cursor });
-    yield* page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-}
 
 /** A whole list under the headings, and in the notation, that an import reads. */
 export function listSheet(
@@ -27,7 +18,9 @@ export function listSheet(
 ): Sheet<ExportedRow> {
   const fields: readonly ImportField[] = importFields[kind];
   return {
-    rows: rowsOf(ctx, actor, kind),
+    pages: readAhead((cursor?: string) =>
+      lists[kind].page(ctx, actor, { limit: PAGE_ROWS, cursor })
+    ),
     columns: fields.map((field) => {
       const type = fieldTypes[field];
       return {
