@@ -163,14 +163,15 @@ describe('what cannot be told is asked', () => {
     expect(read('customers', short, { encoding: 'gbk' }).values).toEqual([{ name: '鑫磊' }]);
   });
 
-  test.each([
-    ['UTF-8', 'Müller'],
-    ['GB18030', '沈阳机床'],
-  ])('%s is offered for one foreign name in a long English file', (value, example) => {
-    const file = iconv.encode(`name\n${'The Gear and Tool Company\n'.repeat(99)}${example}`, value);
-    const [question] = read('customers', file).layout.questions;
+  test('one foreign name in a long English file is read as UTF-8, or asked about', () => {
+    const fileWith = (name: string, encoding: string) =>
+      iconv.encode(`name\n${'The Gear and Tool Company\n'.repeat(99)}${name}`, encoding);
+    expect(read('customers', fileWith('Müller', 'UTF-8')).values.at(-1)).toEqual({
+      name: 'Müller',
+    });
+    const [question] = read('customers', fileWith('沈阳机床', 'GB18030')).layout.questions;
     expect(question).toMatchObject({ option: 'encoding', open: true });
-    expect(question?.choices).toContainEqual({ value, example });
+    expect(question?.choices).toContainEqual({ value: 'GB18030', example: '沈阳机床' });
   });
 
   test('the year may come first in a Chinese file', () => {

@@ -1,13 +1,14 @@
 import type { ImportQuestion } from '@after-sales/contract';
-import { analyse } from 'chardet';
+import { analyse, type Match } from 'chardet';
 import iconv from 'iconv-lite';
 import { UnusableFile } from './sheets';
 
 const OFFERED = ['UTF-8', 'GB18030', 'Big5', 'windows-1252', 'windows-1250'];
-const SURE_CONFIDENCE = 80;
-/** Confidence in these comes from the file's ASCII words, which read alike in every encoding. */
-const NEVER_SURE = /^(ISO-8859|windows)/;
 const EXAMPLE_LENGTH = 40;
+
+/** Confidence in a one-byte encoding comes from ASCII words, which read alike in every encoding. */
+const isSure = ({ name, confidence }: Match): boolean =>
+  confidence >= 80 && !/^(ISO-8859|windows)/.test(name);
 
 /** How the first cell that is not plain ASCII reads in each encoding that makes sense of it. */
 function choicesFor(bytes: Buffer, current: string): ImportQuestion['choices'] {
@@ -28,15 +29,15 @@ function choicesFor(bytes: Buffer, current: string): ImportQuestion['choices'] {
 
 /** The text of a file in the given encoding or the library's guess, and the question about it. */
 export function decode(bytes: Buffer, given?: string): { text: string; question: ImportQuestion } {
-  const [guess] = given ? [{ name: given, confidence: 100 }] : analyse(bytes);
-  const answer = guess?.name ?? '';
+  const guesses = given ? [] : analyse(bytes);
+  const sure = given ?? guesses.find(isSure)?.name;
+  const answer = sure ?? guesses[0]?.name ?? '';
   if (!iconv.encodingExists(answer)) {
     throw new UnusableFile('invalid_input', 'validation.unknown', 'encoding');
   }
-  const open = !given && ((guess?.confidence ?? 0) < SURE_CONFIDENCE || NEVER_SURE.test(answer));
   const choices = choicesFor(bytes, answer).sort((a, b) => a.value.localeCompare(b.value));
   return {
     text: iconv.decode(bytes, answer),
-    question: { option: 'encoding', answer, open, choices },
+    question: { option: 'encoding', answer, open: !sure, choices },
   };
 }
