@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
@@ -13,9 +13,6 @@ export interface BulkRow<Values> {
   exists: boolean;
   values: Values;
 }
-
-/** Few enough that making a batch keeps no other request waiting. */
-const BATCH_ROWS = 1000;
 
 const listOf = <Item>(items: Item[], each: (item: Item) => SQL): SQL =>
   sql.join(items.map(each), sql`, `);
@@ -52,7 +49,7 @@ function update(table: OwnedTable, orgId: string, rows: object[]): SQL {
 }
 
 /**
- * Creates and changes many rows in a few statements, and returns the ids of those that differ now.
+ * Creates and changes a batch of rows in two statements, and returns the ids of those that differ now.
  * `initial` gives a new row what `values` may leave out. Call it inside a transaction.
  */
 export async function saveMany<Table extends OwnedTable>(
@@ -62,29 +59,29 @@ export async function saveMany<Table extends OwnedTable>(
   rows: BulkRow<Partial<Table['$inferInsert']>>[],
   initial: () => Partial<Table['$inferInsert']>
 ): Promise<string[]> {
-  const written: string[] = [];
-  for (const exists of [true, false]) {
-    const some = rows.filter((row) => row.exists === exists);
-    for (let at = 0; at < some.length; at += BATCH_ROWS) {
-      const batch = some.slice(at, at + BATCH_ROWS);
-      const statement = exists
-        ? update(
-            table,
-            orgId,
-            batch.map(({ id, values }) => ({ ...values, id }))
-          )
-        : insertion(
-            table,
-            batch.map(({ id, values }) => ({ ...initial(), ...values, id, orgId }))
-          );
-      const result = await ctx.db.execute<{ id: string }>(statement);
-      written.push(...result.map(({ id }) => id));
-    }
-  }
-  return written;
+  const changed = rows.flatMap(({ id, exists, values }) => (exists ? { ...values, id } : []));
+  const added = rows.flatMap(({ id, exists, values }) =>
+    exists ? [] : { ...initial(), ...values, id, orgId }
+  );
+  const write = (statement: SQL) => ctx.db.execute<{ id: string }>(statement);
+  const written = [
+    ...(changed.length > 0 ? await write(update(table, orgId, changed)) : []),
+    ...(added.length > 0 ? await write(insertion(table, added)) : []),
+  ];
+  return written.map(({ id }) => id);
 }
 
-export function isAnyOfIgnoringCase(column: Column, texts: string[]): SQL {
-  return sql`lower(${column}) in (
-    select lower(wanted) from json_array_elements_text(${JSON.stringify(texts)}::json) as wanted)`;
+/**
+ * The rows with any of these codes, which are unique whatever their case. Each is looked up by
+ * itself: during an import the planner takes the table for small, and would read it for each batch.
+ */
+export function hasAnyCode(
+  table: OwnedTable,
+  code: PgColumn,
+  { orgId }: { orgId: string },
+  codes: string[]
+): SQL {
+  return sql`${table.id} = any(array(
+    select (select id from ${table} where ${table.orgId} = ${orgId} and lower(${code}) = lower(wanted))
+    from json_array_elements_text(${JSON.stringify(codes)}::json) as wanted))`;
 }

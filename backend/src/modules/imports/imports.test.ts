@@ -123,6 +123,17 @@ describe('machines', () => {
     expect(await run('equipment', file)).toMatchObject({ created: 5001 });
     expect(await run('equipment', file, { dryRun: true })).toMatchObject({ updated: 5001 });
   });
+
+  test('a repeat at the end of a long file undoes all that came before it', async () => {
+    const rows = Array.from({ length: 2100 }, (_, at) => `S${at},VMC-850,Plant ${at}`);
+    const file = ['serialNo,model,customer', ...rows, 's7,CK6150,Delta'].join('\n');
+    const errors = [{ row: 2102, message: 'Row 9 is the same record.' }];
+    const preview = await run('equipment', file, { dryRun: true });
+    expect(preview).toMatchObject({ created: 2100, alsoCreated: { count: 2100 }, errors });
+    expect(await run('equipment', file)).toMatchObject({ saved: false, created: 0, errors });
+    expect(await machines()).toEqual([]);
+    expect((await company.admin.call(customerRoutes.list)).items).toHaveLength(1);
+  });
 });
 
 const PARTS = `code;name;category;unitPrice;stock

@@ -9,12 +9,12 @@ import {
 } from '@after-sales/contract';
 import { describeIssue, translators, type Translate } from '@after-sales/locales';
 import type { z } from 'zod';
-import { newId } from '../../core/tokens';
+import { packBatches, type Batch } from './batches';
 import { cellReaderFor, type CellReader } from './reading/cells';
 import { mapColumns, type Mapping } from './reading/headings';
 import { UnusableFile, type SheetRow } from './reading/sheets';
 import { readTable } from './reading/table';
-import { rowSchemas, type Row, type RowError, type RowValues } from './row-schemas';
+import { rowSchemas, SHOWN_ERRORS, type Row, type RowError, type RowValues } from './row-schemas';
 
 const QUOTED_LENGTH = 40;
 
@@ -26,8 +26,9 @@ interface Input<Kind extends ImportKind> {
 }
 
 interface CheckedFile<Values> {
-  rows: Row<Values>[];
+  batches: Batch<Row<Values>>[];
   errors: RowError[];
+  errorCount: number;
   layout: Pick<ImportReport, 'columns' | 'mapping' | 'questions' | 'totalsRow'>;
 }
 
@@ -45,7 +46,7 @@ function checkRow<Values>(
     else if (reading.value !== undefined) input[field] = reading.value;
   }
   const parsed = schema.safeParse(input, { reportInput: true });
-  if (parsed.success && problems.size === 0) return { row, values: parsed.data, newId: newId() };
+  if (parsed.success && problems.size === 0) return { row, values: parsed.data };
 
   for (const issue of parsed.error?.issues ?? []) {
     if (!problems.has(issue.path[0])) problems.set(issue.path[0], describeIssue(issue, t));
@@ -77,9 +78,11 @@ function checkFile<Kind extends ImportKind>(input: Input<Kind>): CheckedFile<Row
       ? missing
       : table.rows.map((row) => checkRow(row, rowSchemas[kind], { mapping, reader, t }));
   const fields: readonly ImportField[] = importFields[kind];
+  const errors = checked.filter((row) => 'message' in row);
   return {
-    rows: checked.filter((row) => 'values' in row),
-    errors: checked.filter((row) => 'message' in row),
+    batches: packBatches(checked.filter((row) => 'values' in row)),
+    errors: errors.slice(0, SHOWN_ERRORS),
+    errorCount: errors.length,
     layout: {
       columns: table.columns,
       totalsRow: table.totalsRow,

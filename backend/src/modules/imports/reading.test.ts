@@ -10,6 +10,7 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
+import { unpackBatch } from './batches';
 import readImport from './read-import.worker';
 import { readDate } from './reading/dates';
 import { readNumber } from './reading/numbers';
@@ -28,7 +29,7 @@ const attempt = (kind: ImportKind, file: File, options: Partial<ImportOptions> =
 function read(...input: Parameters<typeof attempt>) {
   const result = attempt(...input);
   if ('reason' in result) throw new Error(result.reason);
-  return { ...result, values: result.rows.map(({ values }) => values) };
+  return { ...result, values: result.batches.flatMap(unpackBatch).map(({ values }) => values) };
 }
 
 function workbook(

@@ -38,9 +38,9 @@ export const rowSchemas: { [Kind in ImportKind]: z.ZodType<RowValues[Kind]> } = 
 export interface Row<Values> {
   row: number;
   values: Values;
-  /** For the record that the row makes if it matches none. Making ids is slow, so the worker does. */
-  newId: string;
 }
+
+export const SHOWN_ERRORS = 1000;
 
 export interface RowError {
   row: number;

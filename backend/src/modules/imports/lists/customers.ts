@@ -3,7 +3,7 @@ import type { Actor, Context } from '../../../core/context';
 import { listCustomers, saveCustomers } from '../../customers/service';
 import { customers } from '../../customers/tables';
 import type { List } from './list.types';
-import { keyOf, matchRows } from './matching';
+import { keyOf, rowMatcher } from './matching';
 
 export function customerNames(ctx: Context, actor: Actor): Promise<{ id: string; name: string }[]> {
   return ctx.db
@@ -13,10 +13,13 @@ export function customerNames(ctx: Context, actor: Actor): Promise<{ id: string;
 }
 
 export const customerList: List<'customers'> = {
-  async plan(ctx, actor, checked, refuse) {
-    const stored = await customerNames(ctx, actor);
-    const rows = matchRows(checked, stored, ({ name }: { name: string }) => keyOf(name), refuse);
-    return { rows, alsoCreated: [], save: () => saveCustomers(ctx, actor, rows) };
+  async planner(ctx, actor, refuse) {
+    const matcher = rowMatcher(({ name }: { name: string }) => keyOf(name), refuse);
+    const match = matcher.among(await customerNames(ctx, actor));
+    return (checked) => {
+      const rows = checked.flatMap(match);
+      return { rows, alsoCreated: [], save: () => saveCustomers(ctx, actor, rows) };
+    };
   },
   page: (ctx, actor, paging) => listCustomers(ctx, actor, { ...paging, sort: 'name' }),
 };

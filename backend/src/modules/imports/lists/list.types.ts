@@ -3,7 +3,7 @@ import type { Actor, Context } from '../../../core/context';
 import type { Row, RowValues } from '../row-schemas';
 import type { Matched, Refuse } from './matching';
 
-/** What a file would do. Nothing is written until `save`. */
+/** What some rows would do. Nothing is written until `save`. */
 export interface Plan<Values> {
   rows: Matched<Values>[];
   /** The names of the customers or categories that would be created on the way. */
@@ -17,12 +17,14 @@ export type ExportedRow = { id: string } & Partial<
 
 /** A list that is imported and exported. */
 export interface List<Kind extends ImportKind> {
-  plan(
+  /** The planner takes one file's rows, batch after batch. */
+  planner(
     ctx: Context,
     actor: Actor,
-    rows: Row<RowValues[Kind]>[],
     refuse: Refuse
-  ): Promise<Plan<RowValues[Kind]>>;
+  ): Promise<
+    (rows: Row<RowValues[Kind]>[]) => Plan<RowValues[Kind]> | Promise<Plan<RowValues[Kind]>>
+  >;
   page(
     ctx: Context,
     actor: Actor,

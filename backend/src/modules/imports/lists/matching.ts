@@ -1,9 +1,10 @@
 import type { MessageKey, MessageValues } from '@after-sales/locales';
+import { newId } from '../../../core/tokens';
 import type { Row } from '../row-schemas';
 
 export type Refuse = (row: number, cause: MessageKey, values?: MessageValues) => void;
 
-export interface Matched<Values> extends Omit<Row<Values>, 'newId'> {
+export interface Matched<Values> extends Row<Values> {
   id: string;
   exists: boolean;
 }
@@ -24,27 +25,31 @@ export function groupBy<Item>(items: Item[], key: (item: Item) => string): Map<s
 }
 
 /** Finds each row's record by its Record ID, or else by its key. No two rows may share one. */
-export function matchRows<Identity, Values extends Identity & { recordId?: string }>(
-  rows: Row<Values>[],
-  stored: (Identity & { id: string })[],
-  key: (record: Identity) => string,
-  refuse: Refuse
-): Matched<Values>[] {
-  const storedIds = new Set(stored.map(({ id }) => id));
-  const byKey = groupBy(stored, key);
+export function rowMatcher<Identity>(key: (record: Identity) => string, refuse: Refuse) {
   const firstRows = new Map<string, number>();
-  return rows.flatMap(({ row, values, newId }) => {
-    const { recordId } = values;
-    const [match, other] =
-      recordId && storedIds.has(recordId) ? [{ id: recordId }] : (byKey.get(key(values)) ?? []);
-    const identity = match?.id ?? key(values);
-    const earlier = firstRows.get(identity);
-    if (other) refuse(row, 'import.row.severalMatches');
-    else if (earlier) refuse(row, 'import.row.repeated', { row: earlier });
-    else {
-      firstRows.set(identity, row);
-      return [{ row, values, id: match?.id ?? newId, exists: match !== undefined }];
-    }
-    return [];
-  });
+
+  function among(stored: (Identity & { id: string })[]) {
+    const storedIds = new Set(stored.map(({ id }) => id));
+    const byKey = groupBy(stored, key);
+    return <Values extends Identity & { recordId?: string }>({
+      row,
+      values,
+    }: Row<Values>): Matched<Values>[] => {
+      const { recordId = '' } = values;
+      const name = storedIds.has(recordId) ? recordId : key(values);
+      const [match, other] = name === recordId ? [{ id: recordId }] : (byKey.get(name) ?? []);
+      const identity = match?.id ?? name;
+      // A record that an earlier batch has just made is remembered by its name.
+      const earlier = firstRows.get(identity) ?? firstRows.get(name);
+      if (other) refuse(row, 'import.row.severalMatches');
+      else if (earlier) refuse(row, 'import.row.repeated', { row: earlier });
+      else {
+        firstRows.set(identity, row);
+        return [{ row, values, id: match?.id ?? newId(), exists: match !== undefined }];
+      }
+      return [];
+    };
+  }
+
+  return { among };
 }

@@ -1,12 +1,11 @@
 import { CATEGORY_SEPARATOR, type PartCategory } from '@after-sales/contract';
 import { translators } from '@after-sales/locales';
-import { and, eq } from 'drizzle-orm';
-import { isAnyOfIgnoringCase } from '../../../core/database/bulk';
+import { hasAnyCode } from '../../../core/database/bulk';
 import { newId } from '../../../core/tokens';
 import { addCategories, allCategories, listParts, saveParts } from '../../parts/service';
 import { parts } from '../../parts/tables';
 import type { List } from './list.types';
-import { groupBy, keyOf, matchRows } from './matching';
+import { groupBy, keyOf, rowMatcher } from './matching';
 
 type Category = Pick<PartCategory, 'id' | 'name' | 'parentId' | 'path'>;
 
@@ -37,33 +36,35 @@ function categoryFinder(stored: Category[]) {
     return names.reduce(childOf, undefined);
   }
 
-  return { find, added };
+  return { find, takeAdded: () => added.splice(0) };
 }
 
 export const partList: List<'parts'> = {
-  async plan(ctx, actor, checked, refuse) {
-    const codes = checked.map(({ values }) => values.code);
-    const stored = await ctx.db
-      .select({ id: parts.id, code: parts.code })
-      .from(parts)
-      .where(and(eq(parts.orgId, actor.orgId), isAnyOfIgnoringCase(parts.code, codes)));
+  async planner(ctx, actor, refuse) {
+    const matcher = rowMatcher(codeKey, refuse);
     const categories = categoryFinder(await allCategories(ctx, actor));
-
-    const rows = matchRows(checked, stored, codeKey, refuse).flatMap((row) => {
-      const names = row.values.category;
-      const categoryId = names && categories.find(names)?.id;
-      if (!names || categoryId) return [{ ...row, values: { ...row.values, categoryId } }];
-      refuse(row.row, 'import.row.severalNamed', { name: names.join(CATEGORY_SEPARATOR) });
-      return [];
-    });
-
-    return {
-      rows,
-      alsoCreated: categories.added.map(({ path }) => path),
-      async save() {
-        await addCategories(ctx, actor, categories.added);
-        await saveParts(ctx, actor, rows, translators[actor.language]('import.title'));
-      },
+    return async (checked) => {
+      const codes = checked.map(({ values }) => values.code);
+      const stored = await ctx.db
+        .select({ id: parts.id, code: parts.code })
+        .from(parts)
+        .where(hasAnyCode(parts, parts.code, actor, codes));
+      const rows = checked.flatMap(matcher.among(stored)).flatMap((row) => {
+        const names = row.values.category;
+        const categoryId = names && categories.find(names)?.id;
+        if (!names || categoryId) return [{ ...row, values: { ...row.values, categoryId } }];
+        refuse(row.row, 'import.row.severalNamed', { name: names.join(CATEGORY_SEPARATOR) });
+        return [];
+      });
+      const added = categories.takeAdded();
+      return {
+        rows,
+        alsoCreated: added.map(({ path }) => path),
+        async save() {
+          await addCategories(ctx, actor, added);
+          await saveParts(ctx, actor, rows, translators[actor.language]('import.title'));
+        },
+      };
     };
   },
   async page(ctx, actor, paging) {
