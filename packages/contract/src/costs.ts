@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { anyOf, blankable, decimal, id, price, text } from './fields';
+import { anyOf, blankable, id, price, text, unambiguousDecimal } from './fields';
 import { listQuery, MAX_PAGE_SIZE, pageOf } from './lists';
 import { route } from './route';
 
@@ -66,15 +66,7 @@ export const costLineSchema = z.object({
 });
 export type CostLine = z.infer<typeof costLineSchema>;
 
-const THOUSANDS = /^\s*\+?[1-9]\d{0,2}(,\d{3})+(\.\d*)?\s*$/;
-
-/** "1,5" is one and a half, but "1,500" could be read two ways, so it is refused. */
-export const unambiguousNumber = z
-  .union([z.string(), z.number()])
-  .refine((typed) => !THOUSANDS.test(String(typed).normalize('NFKC')), 'validation.thousands');
-
-export const typedPrice = unambiguousNumber.pipe(price);
-export const costQuantity = unambiguousNumber.pipe(decimal({ places: 3, min: 0.001, max: 10_000 }));
+export const costQuantity = unambiguousDecimal({ places: 3, min: 0.001, max: 10_000 });
 
 const MAX_HOURS = 1000;
 const timeLimits: Partial<Record<RateKind, number>> = {
@@ -93,7 +85,7 @@ export const costReason = text(1, 500);
 
 const editableFields = z.object({
   quantity: costQuantity,
-  unitPrice: blankable(typedPrice),
+  unitPrice: blankable(price),
   note: blankable(text(1, 500)),
   payer: z.enum(payers).optional(),
   payerReason: blankable(costReason),
@@ -201,11 +193,11 @@ export const rateCardSchema = z.record(z.enum(rateKinds), z.string().nullable())
 export type RateCard = z.infer<typeof rateCardSchema>;
 
 export const rateCardInputSchema = z.object({
-  labourHour: blankable(typedPrice),
-  overtimeHour: blankable(typedPrice),
-  travelHour: blankable(typedPrice),
-  kilometre: blankable(typedPrice),
-  dailyAllowance: blankable(typedPrice),
+  labourHour: blankable(price),
+  overtimeHour: blankable(price),
+  travelHour: blankable(price),
+  kilometre: blankable(price),
+  dailyAllowance: blankable(price),
 });
 
 export const rateCardRoutes = {

@@ -68,7 +68,17 @@ export function decimal({ places, min, max }: { places: number; min: number; max
     });
 }
 
-export const price = decimal({ places: 2, min: 0, max: 10_000_000 });
+const THOUSANDS = /^\s*\+?[1-9]\d{0,2}(,\d{3})+(\.\d*)?\s*$/;
+
+/** For money and quantities, where "1,500" could be read two ways and so is refused. */
+export function unambiguousDecimal(limits: Parameters<typeof decimal>[0]) {
+  return z
+    .union([z.string(), z.number()])
+    .refine((typed) => !THOUSANDS.test(String(typed).normalize('NFKC')), 'validation.thousands')
+    .pipe(decimal(limits));
+}
+
+export const price = unambiguousDecimal({ places: 2, min: 0, max: 10_000_000 });
 
 export function normalisePhone(typed: string): string {
   return typed.normalize('NFKC').replace(/[\s()[\]\-.‐-―−\u200b-\u200f\u202a-\u202e]/g, '');

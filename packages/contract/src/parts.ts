@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { typedPrice } from './costs';
 import { crudRoutes } from './crud';
-import { blankable, flag, id, text, wholeNumber } from './fields';
+import { blankable, flag, id, price, text, wholeNumber } from './fields';
 import { listQuery } from './lists';
 
 /** What stands between the names in a category's path. */
@@ -56,7 +55,7 @@ export const partInputSchema = z.object({
   code: text(1, 60),
   name: text(1, 200),
   unit: text(1, 20).optional(),
-  unitPrice: typedPrice,
+  unitPrice: price,
   minStock: wholeNumber(0, MAX_STOCK).optional(),
   active: z.boolean().optional(),
 });

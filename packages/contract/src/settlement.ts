@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { costCategories, costLineSchema, costReason, payers, unambiguousNumber } from './costs';
-import { decimal, id, text } from './fields';
+import { costCategories, costLineSchema, costReason, payers } from './costs';
+import { id, text, unambiguousDecimal } from './fields';
 import { listQuery, MAX_PAGE_SIZE, pageOf } from './lists';
 import { orderSummarySchema } from './orders';
 import { route } from './route';
@@ -31,7 +31,7 @@ export const costNoteInputSchema = z.object({
   kind: z.enum(noteKinds),
   category: z.enum(costCategories),
   payer: z.enum(payers),
-  amount: unambiguousNumber.pipe(decimal({ places: 2, min: 0.01, max: 1_000_000_000 })),
+  amount: unambiguousDecimal({ places: 2, min: 0.01, max: 1_000_000_000 }),
   reason: costReason,
 });
 

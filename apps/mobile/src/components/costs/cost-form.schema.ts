@@ -1,7 +1,7 @@
 import {
   costLineInputSchema,
   costQuantity,
-  typedPrice,
+  price,
   type CostCategory,
   type CostLine,
   type CostLineInput,
@@ -182,9 +182,6 @@ export function amountOf(
   quantity: string,
   unitPrice: string | null | undefined
 ): string | undefined {
-  const [count, each] = [
-    costQuantity.safeParse(quantity).data,
-    typedPrice.safeParse(unitPrice).data,
-  ];
+  const [count, each] = [costQuantity.safeParse(quantity).data, price.safeParse(unitPrice).data];
   return count && each ? lineAmount(count, each) : undefined;
 }
