@@ -4,11 +4,11 @@ import { HeaderAction } from '@/components/common/HeaderAction';
 import { Screen } from '@/components/common/Screen';
 import { DataList, type DataListProps } from '@/components/lists/DataList';
 import type { IconName } from '@/components/ui';
+import { useAddForm } from '@/hooks/useAddForm';
 import { useT } from '@/hooks/useT';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { LIST_FILTERS, ListFilters, RecordCard } from './ListParts';
 import type { MasterList } from './RecordScreen';
-import { useAddForm } from './useAddForm';
 
 interface MasterListScreenProps<Item> extends Pick<
   DataListProps<Item>,

@@ -1,7 +1,11 @@
 import { newPartSchema, partRoutes, type Part } from '@after-sales/contract';
 import type { ReactElement } from 'react';
 import { FormSheet, TextField } from '@/components/forms';
-import { finishSaving, type RecordFormProps } from '@/components/master-data/record-form';
+import {
+  finishSaving,
+  useEditsTo,
+  type RecordFormProps,
+} from '@/components/master-data/record-form';
 import { Columns } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useT } from '@/hooks/useT';
@@ -13,13 +17,14 @@ export function PartFormSheet({
   ...sheet
 }: RecordFormProps<Part> & { part?: Part }): ReactElement {
   const t = useT();
+  const edits = useEditsTo(part);
   const blank = { code: '', name: '', categoryId: '', unitPrice: '', minStock: '0', stock: '0' };
   const form = useApiForm({
     schema: newPartSchema.omit({ id: true, active: true }),
     defaultValues: part ? { ...part, stock: undefined } : { ...blank, unit: t('parts.pieces') },
     onSubmit: (body, { id }) =>
       (part
-        ? api(partRoutes.update, { params: { id: part.id }, body })
+        ? api(partRoutes.update, { params: { id: part.id }, body: edits(body) })
         : api(partRoutes.create, { body: { ...body, id } })
       ).then(finishSaving(sheet, t)),
   });

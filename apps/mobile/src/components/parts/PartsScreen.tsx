@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { ImportExportActions } from '@/components/imports/ImportExportActions';
 import { SegmentedTabs } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useAddForm } from '@/hooks/useAddForm';
 import { useCan } from '@/hooks/useCan';
 import { useT } from '@/hooks/useT';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
@@ -30,12 +31,13 @@ export function PartsScreen(): ReactElement {
   const t = useT();
   const can = useCan();
   const { column } = usePageLayout();
-  const [filters, setFilters] = useUrlFilters(['tab', 'add']);
+  const [filters, setFilters] = useUrlFilters(['tab']);
+  const [isAdding, setAdding] = useAddForm();
   const allowed = tabs.filter(({ access }) => can(access));
   const tab = allowed.find(({ value }) => value === filters.tab) ?? tabs[0];
   const adds = can('part.edit') ? tab.adds : 'request';
-  const adding = filters.add && adds;
-  const close = (): void => setFilters({ add: '' });
+  const adding = isAdding && adds;
+  const close = (): void => setAdding(false);
 
   return (
     <Screen
@@ -48,7 +50,7 @@ export function PartsScreen(): ReactElement {
             primary
             icon="add"
             label={t(`parts.add.${adds}`)}
-            onPress={() => setFilters({ add: '1' })}
+            onPress={() => setAdding(true)}
           />
         </>
       }

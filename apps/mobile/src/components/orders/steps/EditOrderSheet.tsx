@@ -2,6 +2,7 @@ import { orderRoutes, orderUpdateSchema } from '@after-sales/contract';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { DateField, FormSheet } from '@/components/forms';
+import { useEditsTo } from '@/components/master-data/record-form';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useT } from '@/hooks/useT';
 import { api } from '@/lib/api';
@@ -10,6 +11,7 @@ import { RequestFields } from '../RequestFields';
 
 export function EditOrderSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const t = useT();
+  const edits = useEditsTo(order);
   const form = useApiForm({
     schema: orderUpdateSchema,
     defaultValues: {
@@ -21,14 +23,13 @@ export function EditOrderSheet({ order, onClose }: OrderSheetProps): ReactElemen
       contactPhone: order.contactPhone ?? '',
     },
     onSubmit: async (values): Promise<void> => {
-      // A repeat report or a colleague may have changed the other fields meanwhile.
-      const changes = Object.entries(values).filter(([name]) => name in dirtyFields);
-      const body = Object.fromEntries(changes);
-      if (changes.length > 0) await api(orderRoutes.update, { params: { id: order.id }, body });
+      const body = edits(values);
+      // Saving tells the engineer that the order changed.
+      if (Object.keys(body).length > 0)
+        await api(orderRoutes.update, { params: { id: order.id }, body });
       onClose();
     },
   });
-  const { dirtyFields } = form.formState;
   return (
     <FormSheet form={form} title={t('order.edit.title')} subtitle={order.number} onClose={onClose}>
       <FormProvider {...form}>

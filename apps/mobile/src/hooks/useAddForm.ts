@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { useUrlFilters } from '@/hooks/useUrlFilters';
+import { useUrlFilters } from './useUrlFilters';
 
 /**
  * Whether a list's form for a new item is open. A link opens it with `?add=1`, which then leaves
