@@ -1,4 +1,4 @@
-import { userRoutes } from '@after-sales/contract';
+import { customerRoutes, userRoutes } from '@after-sales/contract';
 import { desk, expect, test } from './fixtures';
 
 test('a report appears on an open board, and is dispatched there by keyboard', async ({
@@ -52,6 +52,20 @@ test('a declined order stands out, and the agenda shows who took it over', async
   await expect(page.getByRole('group', { name: 'Zhou Min' })).toContainText(order.serialNo);
   await page.getByRole('button', { name: 'Next week' }).click();
   await expect(page.getByRole('group', { name: 'Zhou Min' })).toContainText('0 planned');
+});
+
+test('an engineer filters their orders by customer', async ({ company, open }) => {
+  const delta = await company.admin.call(customerRoutes.create, { body: { name: 'Delta Gears' } });
+  const machine = await company.addMachine({ customerId: delta.id });
+  const wanted = await company.addOrder('dispatched', { equipmentId: machine.id });
+  const other = await company.addOrder('dispatched');
+  const page = await open(company.engineer, '/app/orders');
+  await expect(page.getByText(other.number)).toBeVisible();
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('radio', { name: 'Delta Gears' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByText(other.number)).toBeHidden();
+  await expect(page.getByText(wanted.number)).toBeVisible();
 });
 
 test('filters survive a reload, and Ctrl+K finds an order by phone number', async ({

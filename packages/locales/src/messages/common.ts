@@ -36,7 +36,6 @@ export const commonMessages = {
   'common.noMatchesHint': ['Try other words, or fewer filters.', '请更换关键词或减少筛选条件。'],
   'common.nothingToChoose': ['There is nothing to choose from yet.', '暂无可选项。'],
   'common.activeFilters': ['Active filters', '已选筛选条件'],
-  'common.clearFilters': ['Clear filters', '清除筛选'],
   'common.unshownError': [
     'A value that is not shown here ({{field}}) was refused: {{message}}',
     '此处未显示的一项（{{field}}）有误：{{message}}',

@@ -4,6 +4,7 @@ import { ChoiceInput, PickerInput } from '@/components/forms';
 import { Button, Sheet } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useCan } from '@/hooks/useCan';
+import { useMyOrders } from '@/hooks/useMyOrders';
 import { useT } from '@/hooks/useT';
 import { customerSource, typeOptions } from '../order-options';
 import type { OrderFilters } from './useOrderList';
@@ -12,6 +13,11 @@ type FilterNames = Record<
   'type' | 'urgency' | 'customerId' | 'assigneeId' | 'equipmentId',
   string | undefined
 >;
+
+/** Engineers cannot read the customer list, so they choose among those of their own orders. */
+function useMyCustomers(): Map<string, string> {
+  return new Map(useMyOrders().items.map((order) => [order.customerId, order.customerName]));
+}
 
 /** What each filter in force is called. The address holds only ids. */
 export function useFilterNames({
@@ -23,13 +29,14 @@ export function useFilterNames({
 }: OrderFilters): FilterNames {
   const t = useT();
   const byId = (id = '') => [{ params: { id } }, { enabled: id !== '' }] as const;
-  const customer = useApiQuery(customerRoutes.get, ...byId(customerId)).data;
+  const myCustomer = useMyCustomers().get(customerId ?? '');
+  const customer = useApiQuery(customerRoutes.get, ...byId(myCustomer ? '' : customerId)).data;
   const engineer = useApiQuery(userRoutes.get, ...byId(assigneeId)).data;
   const machine = useApiQuery(equipmentRoutes.get, ...byId(equipmentId)).data;
   return {
     type: type && t(`orderType.${type}`),
     urgency: urgency && `${t('field.urgency')}: ${t(`urgency.${urgency}`)}`,
-    customerId: customerId && (customer?.name ?? t('field.customer')),
+    customerId: customerId && (myCustomer ?? customer?.name ?? t('field.customer')),
     assigneeId: assigneeId && (engineer?.name ?? t('field.engineer')),
     equipmentId: equipmentId && (machine?.serialNo ?? t('field.machine')),
   };
@@ -45,6 +52,7 @@ interface FilterSheetProps {
 export function FilterSheet({ filters, names, onChange, onClose }: FilterSheetProps): ReactElement {
   const t = useT();
   const can = useCan();
+  const myCustomers = useMyCustomers();
   const any = { value: '', label: t('common.all') };
   return (
     <Sheet
@@ -74,6 +82,14 @@ export function FilterSheet({ filters, names, onChange, onClose }: FilterSheetPr
           onChange={(customerId) => onChange({ customerId })}
         />
       )}
+      {myCustomers.size > 1 && (
+        <ChoiceInput
+          label={t('field.customer')}
+          options={[any, ...[...myCustomers].map(([value, label]) => ({ value, label }))]}
+          value={filters.customerId ?? ''}
+          onChange={(customerId) => onChange({ customerId })}
+        />
+      )}
       {can('user.read') && (
         <PickerInput
           optional
@@ -81,7 +97,6 @@ export function FilterSheet({ filters, names, onChange, onClose }: FilterSheetPr
           query={{ role: 'engineer' }}
           describe={({ name }) => ({ title: name })}
           label={t('field.engineer')}
-
           value={filters.assigneeId}
           valueLabel={names.assigneeId}
           onChange={(assigneeId) => onChange({ assigneeId })}
