@@ -36,6 +36,8 @@ const alertFilterSchema = z.object({
   kind: z.enum(alertKinds).optional(),
   group: z.enum(alertGroups).optional(),
   equipmentId: id.optional(),
+  customerId: id.optional(),
+  workOrderId: id.optional(),
   /** Opened today or due today. */
   today: flag.optional(),
 });
@@ -49,14 +51,12 @@ export const alertRulesInputSchema = z.object({
 });
 export type AlertRules = z.output<typeof alertRulesInputSchema>;
 
-/** The lead days by kind, as they are changed, and the same as a list. A rule's id is its kind. */
+/** The lead days by kind, as they are changed, and the same as a list. */
 const alertRulesSchema = z.object({
   warranty: z.int(),
   maintenance: z.int(),
   inspection: z.int(),
-  items: z.array(
-    z.object({ id: z.string(), orgId: id, kind: z.enum(alertKinds), leadDays: z.int() })
-  ),
+  items: z.array(z.object({ id, orgId: id, kind: z.enum(alertKinds), leadDays: z.int() })),
 });
 
 export const alertRoutes = {

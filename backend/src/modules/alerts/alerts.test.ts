@@ -1,5 +1,6 @@
 import {
   alertRoutes,
+  customerRoutes,
   equipmentRoutes,
   notificationRoutes,
   orderRoutes,
@@ -144,6 +145,17 @@ test('an alert stays open through a planned, cancelled or unresolved order', asy
   };
   const { error } = await dispatcher.send(orderRoutes.create, { body: elsewhere });
   expect(error.fields).toHaveProperty('alertId');
+});
+
+test('alerts are filtered by their order and by their customer', async () => {
+  const [machine, alert] = await machineWithAlert();
+  const { id: customerId } = await dispatcher.call(customerRoutes.create, {
+    body: { name: 'Delta' },
+  });
+  const [, theirs] = await machineWithAlert({ ...dueForMaintenance, customerId });
+  const order = await company.addOrder('new', { type: 'maintenance', equipmentId: machine.id });
+  expect(await list({ workOrderId: order.id })).toMatchObject([{ id: alert.id }]);
+  expect(await list({ customerId })).toMatchObject([{ id: theirs.id }]);
 });
 
 test('a warranty alert is closed by its own order, and a repair closes none', async () => {

@@ -45,18 +45,22 @@ function groupsOf(ctx: Context, { timeZone }: Actor): Record<AlertGroup, SQL> {
 
 function matching(ctx: Context, actor: Actor, filter: AlertFilter): SQL | undefined {
   const today = calendarDateAt(ctx.now(), actor.timeZone);
+  const machines = and(
+    matchingMachines(filter.q),
+    filterBy(equipment.customerId, filter.customerId)
+  );
   return and(
     eq(alerts.orgId, actor.orgId),
     filterBy(alerts.kind, filter.kind),
     filterBy(alerts.equipmentId, filter.equipmentId),
+    filterBy(alerts.workOrderId, filter.workOrderId),
     filter.group && groupsOf(ctx, actor)[filter.group],
     filter.today ? or(eq(alerts.openedOn, today), eq(alerts.dueDate, today)) : undefined,
-    filter.q
-      ? inArray(
-          alerts.equipmentId,
-          ctx.db.select({ id: equipment.id }).from(equipment).where(matchingMachines(filter.q))
-        )
-      : undefined
+    machines &&
+      inArray(
+        alerts.equipmentId,
+        ctx.db.select({ id: equipment.id }).from(equipment).where(machines)
+      )
   );
 }
 

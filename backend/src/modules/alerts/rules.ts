@@ -5,6 +5,7 @@ import {
   type RouteReply,
 } from '@after-sales/contract';
 import { eq, sql } from 'drizzle-orm';
+import { v5 as idNamed } from 'uuid';
 import type { Context } from '../../core/context';
 import { alertRules } from './tables';
 
@@ -22,7 +23,12 @@ export async function listRules(
   orgId: string
 ): Promise<RouteReply<typeof alertRoutes.rules>> {
   const leads = await readRules(ctx, orgId);
-  const items = alertKinds.map((kind) => ({ id: kind, orgId, kind, leadDays: leads[kind] }));
+  const items = alertKinds.map((kind) => ({
+    id: idNamed(kind, orgId),
+    orgId,
+    kind,
+    leadDays: leads[kind],
+  }));
   return { ...leads, items };
 }
 
