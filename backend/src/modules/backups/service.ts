@@ -60,6 +60,7 @@ async function reportFailure(ctx: Context, err: unknown): Promise<void> {
       { orgId, roles: ['admin'] },
       {
         topic: 'alerts',
+        evenIfMuted: true,
         words: (t) => ({ title: t('notice.backupFailed'), body: t('notice.backupFailedHint') }),
       }
     );

@@ -18,6 +18,7 @@ export interface Notice {
   partId?: string;
   /** The user whose act this is, who needs no telling. */
   exceptUserId?: string | null;
+  evenIfMuted?: boolean;
 }
 
 const audienceParts = {
@@ -51,7 +52,7 @@ const storeNotices = prepared((db, parts: (keyof typeof audienceParts)[]) => {
         eq(users.orgId, value('orgId')),
         users.active,
         sql`${users.id} is distinct from ${value('exceptUserId')}`,
-        sql`not ${value('topic')} = any(${users.mutedTopics})`,
+        sql`(${value('evenIfMuted')} or not ${value('topic')} = any(${users.mutedTopics}))`,
         or(...parts.map((part) => audienceParts[part]))
       )
     );
@@ -89,6 +90,7 @@ export async function sendNotice(ctx: Context, audience: Audience, notice: Notic
     workOrderId,
     partId,
     exceptUserId,
+    evenIfMuted: notice.evenIfMuted ?? false,
     at: ctx.now().toISOString(),
   };
   const { answer } = await ctx.sendAhead(() => storeNotices(ctx.db, values, parts));
