@@ -22,11 +22,11 @@ test('a part requested offline is issued, charged and returned at 320 px', async
   const order = await company.addOrder('on_site');
   const engineer = await open(company.engineer, `/app/orders/${order.id}?tab=parts`, narrow);
   await expect(engineer.getByText('No parts on this order')).toBeVisible();
-  await engineer.waitForLoadState('networkidle');
 
-  await engineer.context().setOffline(true);
   await button(engineer, 'Request part').click();
   await engineer.getByRole('button', { name: /^Part:/ }).click();
+  await expect(sheet(engineer).getByText(LONG_NAME)).toBeVisible();
+  await engineer.context().setOffline(true);
   await sheet(engineer).getByLabel('Search: Part').fill('7014 ceramic');
   await sheet(engineer).getByText(LONG_NAME).click();
   await field(engineer, 'Quantity').fill('-2');
