@@ -96,6 +96,8 @@ export const orderSchema = orderSummarySchema.extend({
     customerPays: z.string(),
     total: z.string().optional(),
     companyBears: z.string().optional(),
+    /** What the customer pays after credit and debit notes, if they were sent any. */
+    dueAfterNotes: z.string().optional(),
   }),
   pendingCostLines: z.int().optional(),
 });

@@ -315,6 +315,8 @@ describe('returned parts', () => {
     expect((await credit('30.01')).error.fields).toHaveProperty('amount');
     const id = newId();
     await Promise.all([credit('25', id), credit('25', id)]);
+    const { totals } = await company.customer.call(orderRoutes.get, { params: { id: order.id } });
+    expect(totals).toEqual({ customerPays: '50.00', dueAfterNotes: '5.00' });
     await giveBack(2);
     await giveBack(1);
     const { notes, statement } = await costsOf(order);

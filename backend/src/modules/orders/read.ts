@@ -1,5 +1,5 @@
 import type { Order, OrderEvent, Role } from '@after-sales/contract';
-import { can } from '@after-sales/rules';
+import { can, sumMoney } from '@after-sales/rules';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { prepared } from '../../core/database/prepared';
@@ -39,6 +39,9 @@ export const costTotals = sql<Required<Order['totals']> & { pending: number }>`(
     'pending', count(*) filter (where status = 'pending'))
   from cost_lines where work_order_id = ${workOrders.id})`;
 
+const customersNotes = sql<string | null>`case when ${workOrders.status} = 'settled' then (
+  select sum(amount) from cost_notes where work_order_id = ${workOrders.id} and payer = 'customer') end`;
+
 const link = sql`json_build_object('id', linked.id, 'number', linked.number)`;
 
 // One round trip, since every screen of an order and every step's reply needs it.
@@ -59,6 +62,7 @@ const selectOrder = prepared((db, viewerRole: Role) =>
       rating: getTableColumns(ratings),
       events,
       costs: costTotals,
+      notes: customersNotes,
       followUpOf: sql<Order['followUpOf']>`(select ${link} from ${workOrders} linked
         where linked.id = ${workOrders.followUpOfId})`,
       followUps: sql<Order['followUps']>`(
@@ -91,19 +95,25 @@ type Reader = Pick<OrderActor, 'id' | 'orgId' | 'role' | 'customerId'>;
 
 async function load(ctx: Context, reader: Reader, id: string, scope: Role): Promise<Order> {
   const rows = await selectOrder(ctx.db, { id, ...viewerValues(reader) }, scope);
-  const { costs, trackingToken, ...order } = found(rows);
+  const { costs, notes, trackingToken, ...order } = found(rows);
   const { pending, ...totals } = costs;
+  const corrected = notes ? { dueAfterNotes: sumMoney([totals.customerPays, notes]) } : {};
   const trackingUrl = trackingUrlOf(ctx, trackingToken);
   if (!can(reader.role, 'order.seeInternal')) {
     return {
       ...order,
       trackingUrl,
       events: eventsForCustomer(order.events),
-      totals: { customerPays: totals.customerPays },
+      totals: { customerPays: totals.customerPays, ...corrected },
     };
   }
   const sharesLink = can(reader.role, 'order.manage') || order.assigneeId === reader.id;
-  return { ...order, totals, pendingCostLines: pending, ...(sharesLink && { trackingUrl }) };
+  return {
+    ...order,
+    totals: { ...totals, ...corrected },
+    pendingCostLines: pending,
+    ...(sharesLink && { trackingUrl }),
+  };
 }
 
 /** The order as the user may see it, or `not_found`. */

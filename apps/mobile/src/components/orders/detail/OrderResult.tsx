@@ -88,7 +88,8 @@ export function RatingCard({ rating }: { rating: Rating }): ReactElement {
 export function TotalsCard({ totals }: Pick<Order, 'totals'>): ReactElement | null {
   const t = useT();
   const formats = useFormats();
-  if (Number(totals.total ?? totals.customerPays) === 0) return null;
+  const { dueAfterNotes } = totals;
+  if (Number(totals.total ?? totals.customerPays) === 0 && !dueAfterNotes) return null;
   return (
     <>
       <SectionHeading title={t('order.totals')} />
@@ -99,6 +100,9 @@ export function TotalsCard({ totals }: Pick<Order, 'totals'>): ReactElement | nu
             <FactRow mono key={name} label={t(`order.${name}`)} value={formats.money(amount)} />
           );
         })}
+        {dueAfterNotes !== undefined && (
+          <FactRow mono label={t('costNote.dueAfter')} value={formats.money(dueAfterNotes)} />
+        )}
       </Card>
     </>
   );
