@@ -1,5 +1,5 @@
 import { calendarDateAt, isOpen } from '@after-sales/rules';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/common/QueryState';
 import { OrderCard } from '@/components/orders/OrderCard';
@@ -23,6 +23,7 @@ import { Hero } from './Hero';
 import { HomeScreen } from './HomeScreen';
 
 const PAGE = 20;
+const FIRST_IN_VIEW = 3;
 
 function Figures({ orders }: { orders: LocalOrder[] }): ReactElement {
   const t = useT();
@@ -66,6 +67,8 @@ function Figures({ orders }: { orders: LocalOrder[] }): ReactElement {
 function Queue({ orders }: { orders: LocalOrder[] }): ReactElement {
   const t = useT();
   const [shown, setShown] = useState(PAGE);
+  // The cards below the fold are drawn once the screen is up.
+  const drawn = useDeferredValue(shown, FIRST_IN_VIEW);
   // Refused work stays in view until it is dealt with, whatever became of its order.
   const queue = orders.filter((order) => isOpen(order.status) || order.refusedSteps > 0);
   return (
@@ -78,7 +81,7 @@ function Queue({ orders }: { orders: LocalOrder[] }): ReactElement {
           hint={t('orders.empty.engineer')}
         />
       )}
-      {queue.slice(0, shown).map((order, index) => (
+      {queue.slice(0, drawn).map((order, index) => (
         <OrderCard
           key={order.id}
           order={order}
