@@ -245,6 +245,50 @@ test('an export has stable ids, keeps text as text, and counts notes on their ow
   expect((await reported({ ...query, from: nextDay, to: nextDay })).totals).toEqual(thrice(-1250));
 });
 
+test('an approval undone in a later period is reversed there, so nothing is paid twice', async () => {
+  const { dispatcher, server } = company;
+  const machine = await company.addMachine({ model: 'Reopened' });
+  const order = await company.addOrder('accepted', { equipmentId: machine.id });
+  const startNextDay = () => {
+    const day = plusDays(calendarDateAt(server.ctx.now(), 'Asia/Shanghai'), 1);
+    server.clock.set(`${day}T09:00:00+08:00`);
+    return day;
+  };
+  const first = startNextDay();
+  const receipt = { category: 'travel', payer: 'warranty', paidByEngineer: true, quantity: '1' };
+  const { id } = await dispatcher.call(costLineRoutes.create, {
+    body: { ...receipt, workOrderId: order.id, unitPrice: '1000' },
+  });
+  const change = (name, body = {}) =>
+    dispatcher.call(costLineRoutes[name], { params: { id }, body });
+  await change('approve');
+  await change('update', { unitPrice: '100' });
+  await change('approve');
+  const kinds = [{ kind: 'reimbursements' }, { kind: 'warranty', group: 'Reopened' }];
+  const reports = (from, to = from) =>
+    Promise.all(kinds.map((kind) => reported({ ...kind, from, to })));
+  const paid = await reports(first);
+  expect(paid.map(({ csv }) => csv.map((row) => row.Amount))).toEqual([['100.00'], ['100.00']]);
+
+  const second = startNextDay();
+  await change('update', { unitPrice: '120' });
+  await change('approve');
+  const third = startNextDay();
+  await change('update', { note: 'Not ours' });
+  await change('withdraw');
+
+  expect(await reports(first)).toEqual(paid);
+  for (const { totals, xlsx } of await reports(second)) {
+    expect(totals).toEqual(thrice(2000));
+    expect(xlsx).toMatchObject([
+      { 'Line id': id, Item: expect.stringContaining('undone'), Quantity: -1, Amount: -100 },
+      { 'Line id': id, Quantity: 1, Amount: 120 },
+    ]);
+  }
+  for (const { totals } of await reports(third)) expect(totals).toEqual(thrice(-12_000));
+  for (const { csv } of await reports(first, third)) expect(csv).toEqual([]);
+});
+
 test('an export of several pages holds each line once, also those approved in one instant', async () => {
   const machine = await company.addMachine({ model: 'Paged' });
   const order = await company.addOrder('new', { equipmentId: machine.id });

@@ -11,10 +11,11 @@ import {
   plainQuantity,
   roundMoney,
 } from '@after-sales/rules';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Actor, Context } from '../../core/context';
 import { insertOnce, ownedRow } from '../../core/database/owned-rows';
 import { found, invalidField, Refusal } from '../../core/errors';
+import { newId } from '../../core/tokens';
 import { attachFiles } from '../media/service';
 import { lockOrder, markChanged, mayReach } from '../orders/service';
 import type { OrderRow } from '../orders/tables';
@@ -23,7 +24,7 @@ import { defaultPayerOf } from './payer';
 import { getRateCard } from './rate-card';
 import { getLine } from './read';
 import { addReturnLine } from './store-lines';
-import { costLines, type LineRow } from './tables';
+import { costLines, undoneApprovals, type LineRow } from './tables';
 
 const MAX_LINES_PER_ORDER = 500;
 
@@ -115,6 +116,20 @@ export function addLine(ctx: Context, actor: Actor, input: CostLineInput): Promi
   });
 }
 
+/** Notes the approvals, of the line and of its returns, that an edit is about to undo. */
+async function keepApprovals(ctx: Context, id: string): Promise<void> {
+  const withReturns = or(eq(costLines.id, id), eq(costLines.returnOfId, id));
+  const approved = await ctx.db
+    .select()
+    .from(costLines)
+    .where(and(withReturns, eq(costLines.status, 'approved')));
+  if (approved.length === 0) return;
+  const undoneAt = ctx.now().toISOString();
+  await ctx.db
+    .insert(undoneApprovals)
+    .values(approved.map((line) => ({ ...line, id: newId(), lineId: line.id, undoneAt })));
+}
+
 export function editLine(
   ctx: Context,
   actor: Actor,
@@ -141,6 +156,7 @@ export function editLine(
       throw invalidField('paidByEngineer', 'validation.noEngineer');
     }
     await attachReceipt(ctx, actor, order.id, changes.receiptKey);
+    await keepApprovals(ctx, id);
 
     const reopened = {
       payer,

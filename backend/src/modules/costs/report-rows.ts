@@ -5,7 +5,7 @@ import {
   type CostReportQuery,
 } from '@after-sales/contract';
 import { calendarDateAt, plusDays, startOfCalendarDate } from '@after-sales/rules';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../../core/context';
 import { UNSETTLED_STATUSES } from '../orders/tables';
 
@@ -22,6 +22,7 @@ interface OrderFacts {
 export type ChargeRow = OrderFacts &
   Pick<CostLine, 'id' | 'category' | 'rate' | 'label' | 'returnOfId' | 'note'> & {
     noteKind: 'credit' | 'debit' | null;
+    isReversal?: boolean;
     document: string | null;
     engineer: string | null;
     quantity: string;
@@ -63,8 +64,9 @@ const ORDER_FACTS = `o.number as "orderNumber", c.name as customer, m.model, m.s
 const FROZEN_FACTS = `s.order_number as "orderNumber", s.customer_name as customer, s.model,
   s.serial_no as "serialNo", s.details ->> 'engineerName' as engineer`;
 // Rows travel as JSON, in which a decimal stays exact only as text.
-const LINE_FACTS = `l.id, l.category, l.rate, l.label, l.return_of_id as "returnOfId",
-  l.note, l.quantity::text, l.unit_price::text as "unitPrice"`;
+const lineFacts = (id = 'l.id', sign = ''): string => `${id} as id, l.category, l.rate, l.label,
+  l.return_of_id as "returnOfId", l.note, (${sign}l.quantity)::text as quantity,
+  l.unit_price::text as "unitPrice"`;
 const NOTE_FACTS = `n.id, n.category, n.kind as "noteKind", n.number as document, n.reason as note,
   sign(n.amount)::int::text as quantity, abs(n.amount)::text as "unitPrice"`;
 
@@ -107,7 +109,7 @@ const statementLines: Source = {
   orderId: raw('s.work_order_id'),
   group: raw('s.customer_id'),
   detailJoins: raw(''),
-  details: raw(`${LINE_FACTS}, ${FROZEN_FACTS}, s.number as document`),
+  details: raw(`${lineFacts()}, ${FROZEN_FACTS}, s.number as document`),
 };
 
 const notes = (payer: string, group: SQL): Source => ({
@@ -123,19 +125,41 @@ const notes = (payer: string, group: SQL): Source => ({
   details: raw(`${NOTE_FACTS}, ${FROZEN_FACTS}`),
 });
 
-const approvedLines = (condition: string, group: SQL): Source => ({
-  table: raw('cost_lines'),
-  alias: raw('l'),
-  where: raw(`l.status = 'approved' and ${condition}`),
-  at: raw('l.decided_at'),
-  joins: raw(FACTS_OF_LINE),
-  amount: raw('l.amount'),
-  orderId: raw('l.work_order_id'),
-  group,
-  detailJoins: raw(lookUp('users', 'u', 'id = l.engineer_id')),
-  details: raw(`${LINE_FACTS}, facts."orderNumber", facts.customer, facts.model, facts."serialNo",
-    facts.document, coalesce(u.name, facts.engineer) as engineer`),
-});
+/**
+ * An approval stays in its period even if it is undone in a later one, which then has its reversal.
+ * So a period that is over never changes, and no line is paid twice.
+ */
+function approvals(condition: string, group: SQL, isInPeriod: (at: SQL) => SQL): Source[] {
+  const orderFacts = `facts."orderNumber", facts.customer, facts.model, facts."serialNo",
+    facts.document, coalesce(u.name, facts.engineer) as engineer`;
+  const standing: Source = {
+    table: raw('cost_lines'),
+    alias: raw('l'),
+    where: raw(`l.status = 'approved' and ${condition}`),
+    at: raw('l.decided_at'),
+    joins: raw(FACTS_OF_LINE),
+    amount: raw('l.amount'),
+    orderId: raw('l.work_order_id'),
+    group,
+    detailJoins: raw(lookUp('users', 'u', 'id = l.engineer_id')),
+    details: raw(`${lineFacts()}, ${orderFacts}`),
+  };
+  const undoneAt = raw('l.undone_at');
+  const undoneLater: Source = {
+    ...standing,
+    table: raw('undone_approvals'),
+    where: and(raw(condition), not(isInPeriod(undoneAt))),
+    details: raw(`${lineFacts('l.line_id')}, ${orderFacts}`),
+  };
+  const reversals: Source = {
+    ...undoneLater,
+    where: and(raw(condition), not(isInPeriod(standing.at))),
+    at: undoneAt,
+    amount: raw('(-l.amount)'),
+    details: raw(`${lineFacts('l.line_id', '-')}, ${orderFacts}, true as "isReversal"`),
+  };
+  return [reversals, standing, undoneLater];
+}
 
 function unsettledOrders({ timeZone }: Actor, now: Date): Source {
   const today = calendarDateAt(now, timeZone);
@@ -166,23 +190,23 @@ function unsettledOrders({ timeZone }: Actor, now: Date): Source {
 
 /** The report's rows within its range of days, for the caller's organisation. */
 export function sourcesOf(actor: Actor, now: Date, { kind, from, to }: CostReportQuery): Source[] {
+  const startOf = (date: string): string => startOfCalendarDate(date, actor.timeZone);
+  const isInPeriod = (at: SQL): SQL =>
+    and(
+      from ? sql`${at} >= ${startOf(from)}` : undefined,
+      to ? sql`${at} < ${startOf(plusDays(to, 1))}` : undefined
+    ) ?? sql`true`;
   const sources: Record<CostReportKind, () => Source[]> = {
     customers: () => [statementLines, notes('customer', raw('s.customer_id'))],
-    reimbursements: () => [approvedLines('l.paid_by_engineer', raw(ENGINEER))],
+    reimbursements: () => approvals('l.paid_by_engineer', raw(ENGINEER), isInPeriod),
     warranty: () => [
-      approvedLines(`l.payer = 'warranty'`, modelIn('facts')),
+      ...approvals(`l.payer = 'warranty'`, modelIn('facts'), isInPeriod),
       notes('warranty', modelIn('s')),
     ],
     unsettled: () => [unsettledOrders(actor, now)],
   };
-  const startOf = (date: string): string => startOfCalendarDate(date, actor.timeZone);
   return sources[kind]().map((source) => ({
     ...source,
-    where: and(
-      sql`${source.alias}.org_id = ${actor.orgId}`,
-      source.where,
-      from ? sql`${source.at} >= ${startOf(from)}` : undefined,
-      to ? sql`${source.at} < ${startOf(plusDays(to, 1))}` : undefined
-    ),
+    where: and(sql`${source.alias}.org_id = ${actor.orgId}`, source.where, isInPeriod(source.at)),
   }));
 }

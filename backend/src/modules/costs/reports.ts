@@ -124,18 +124,19 @@ const orderColumns: ColumnOf<ChargeRow | UnsettledRow>[] = [
   ['field.engineer', (row) => row.engineer],
 ];
 
+function itemOf(row: ChargeRow, t: Translate): string {
+  if (row.noteKind) return t(`costNote.${row.noteKind}`);
+  const item = costLineTitle(row, t);
+  return row.isReversal ? t('costReport.reversal', { item }) : item;
+}
+
 const chargeColumns = (t: Translate): ColumnOf<ChargeRow>[] => [
   ['cost.lineId', (row) => row.id, 'text', 38],
   ['field.date', (row) => row.date, 'date', 12],
   ['cost.document', (row) => row.document, 'text', 18],
   ...orderColumns,
   ['cost.category', (row) => t(`costCategory.${row.category}`), 'text', 10],
-  [
-    'cost.item',
-    (row) => (row.noteKind ? t(`costNote.${row.noteKind}`) : costLineTitle(row, t)),
-    'text',
-    30,
-  ],
+  ['cost.item', (row) => itemOf(row, t), 'text', 30],
   ['cost.note', (row) => row.note, 'text', 30],
   ['cost.quantity', (row) => row.quantity, 'number', 10],
   ['cost.unitPrice', (row) => row.unitPrice, 'money'],

@@ -33,29 +33,33 @@ const ofOrder = () => ({
     .references(() => workOrders.id),
 });
 
+const charged = () => ({
+  category: text().$type<CostCategory>().notNull(),
+  rate: text().$type<RateKind>(),
+  label: text(),
+  quantity: numeric().notNull(),
+  unitPrice: money().notNull(),
+  amount: money().notNull(),
+  note: text(),
+  paidByEngineer: boolean().notNull().default(false),
+  payer: text().$type<Payer>().notNull(),
+});
+
 /** Once its order has a statement, a trigger refuses any change to a line. */
 export const costLines = pgTable(
   'cost_lines',
   {
     ...ofOrder(),
-    category: text().$type<CostCategory>().notNull(),
-    rate: text().$type<RateKind>(),
+    ...charged(),
     partId: uuid(),
-    label: text(),
     partRequestId: uuid(),
     returnOfId: uuid().references((): AnyPgColumn => costLines.id),
     /** Parts that came back while the line was rejected; credited if it is ever reopened. */
     uncreditedReturns: integer().notNull().default(0),
     visitId: uuid(),
-    quantity: numeric().notNull(),
-    unitPrice: money().notNull(),
-    amount: money().notNull(),
-    note: text(),
     receiptKey: uuid(),
     /** Whose work the line is about: its author, or the assignee when the office wrote it. */
     engineerId: uuid().references(() => users.id),
-    paidByEngineer: boolean().notNull().default(false),
-    payer: text().$type<Payer>().notNull(),
     payerReason: text(),
     status: text().$type<CostStatus>().notNull(),
     rejectionReason: text(),
@@ -97,6 +101,22 @@ export const costLines = pgTable(
 );
 
 export type LineRow = typeof costLines.$inferSelect;
+
+/** An approved line as it stood when an edit reopened it. Reports reverse it, since it may be paid. */
+export const undoneApprovals = pgTable(
+  'undone_approvals',
+  {
+    ...ofOrder(),
+    ...charged(),
+    lineId: uuid().notNull(),
+    returnOfId: uuid(),
+    engineerId: uuid(),
+    createdBy: uuid().notNull(),
+    decidedAt: instant(),
+    undoneAt: instant().notNull(),
+  },
+  (table) => [index('undone_approvals_by_age').on(table.orgId, table.undoneAt, table.id)]
+);
 
 /** What a statement prints besides its columns and lines, as it stood at settlement. */
 export interface StatementDetails {

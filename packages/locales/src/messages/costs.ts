@@ -66,6 +66,7 @@ export const costMessages = {
   'costReport.warranty': ['Warranty cost by model', '各型号保修成本'],
   'costReport.unsettled': ['Unsettled orders by age', '未结算工单账龄'],
   'costReport.ageBand': ['{{band}} days', '{{band}} 天'],
+  'costReport.reversal': ['Approval undone: {{item}}', '撤销批准：{{item}}'],
   'costReport.noMachine': ['No machine', '无设备'],
 
   'notice.costRejected': ['A cost on {{number}} was rejected', '{{number}} 的一项费用被驳回'],
