@@ -16,6 +16,7 @@ import {
   type RouteReply,
   type User,
 } from '@after-sales/contract';
+import { translators } from '@after-sales/locales';
 import { calendarDateAt, plusDays } from '@after-sales/rules';
 import { startSession } from '../modules/auth/service';
 import { createOrganisation } from '../modules/organisation/service';
@@ -155,7 +156,8 @@ export async function foundCompany(
     resolution: fix,
     faultType = 'other',
   } of jobs.repair) {
-    await admin.call(faultEntryRoutes.create, { body: { symptom, cause, fix, tags: [faultType] } });
+    const tags = [translators.en(`faultType.${faultType}`)];
+    await admin.call(faultEntryRoutes.create, { body: { symptom, cause, fix, tags } });
   }
   const first = (role: Role): Member => members.find((member) => member.role === role) ?? admin;
   return {
