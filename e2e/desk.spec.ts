@@ -130,3 +130,33 @@ test('behind a backlog, the latest order and the most overdue one are both in vi
   await expect(queue.first()).toContainText(fresh.number);
   await expect(queue.nth(2)).toContainText(overdue.number);
 });
+
+test("the browser's Back closes one layer, and asks before dropping typed text", async ({
+  company,
+  open,
+}) => {
+  const page = await open(company.admin, '/app/', desk);
+  const back = async () => {
+    const devTools = await page.context().newCDPSession(page);
+    const { entries, currentIndex } = await devTools.send('Page.getNavigationHistory');
+    // `goBack` would wait for a navigation that the page cancels.
+    await devTools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  };
+  await page.locator('nav a[href="/app/equipment"]').click();
+  await page.getByRole('button', { name: 'Add machine' }).first().click();
+  await page.getByLabel('Serial number').fill('HALF-TYPED');
+  await page.getByRole('button', { name: 'New customer' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(2);
+  await back();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+
+  await page.getByLabel('Serial number').click();
+  await back();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByLabel('Serial number')).toHaveValue('HALF-TYPED');
+  await back();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await back();
+  await expect(page).toHaveURL(/app\/?$/);
+});

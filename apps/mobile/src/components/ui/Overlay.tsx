@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/theme';
+import { useSystemBack } from '@/hooks/useSystemBack';
 
 interface OverlayProps {
   label: string;
@@ -13,8 +14,9 @@ interface OverlayProps {
 // react-native-web drops the `role` of a covered layer and keeps its `aria-modal`, which needs one.
 const alwaysDialog: object = process.env.EXPO_OS === 'web' ? { accessibilityRole: 'dialog' } : {};
 
-/** A modal layer. In a browser it holds the focus, closes on Escape, and gives the focus back. */
+/** A modal layer. In a browser it holds the focus, closes on Escape or Back, and returns the focus. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
+  useSystemBack(onClose);
   return (
     <Modal
       transparent

@@ -1,14 +1,14 @@
 import { needsMachine, orderInputSchema, orderRoutes } from '@after-sales/contract';
 import { dueDateFor } from '@after-sales/rules';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { Screen } from '@/components/common/Screen';
 import { goBack } from '@/components/common/ScreenHeader';
 import { SubmitBar, useAskBeforeLeaving } from '@/components/forms';
 import { toast } from '@/components/ui';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useAskBeforeUnload } from '@/hooks/useAskBeforeUnload';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
 import { api } from '@/lib/api';
@@ -63,19 +63,9 @@ export function OrderWizard({ given, givenSubject }: OrderWizardProps): ReactEle
   };
   const leave = useAskBeforeLeaving(form.dirty, () => goBack('/orders'));
   useAskBeforeUnload(form.dirty);
-  const back = (): void => {
-    if (step === 'review') setStep('work');
-    else if (step === 'work' && !givenSubject) setStep('machine');
-    else leave();
-  };
-  useFocusEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      back();
-      return true;
-    });
-    return () => listener.remove();
-  });
+  const previous = step === 'work' && givenSubject ? undefined : steps[steps.indexOf(step) - 1];
+  const back = (): void => (previous ? setStep(previous) : leave());
+  useSystemBack(back, useIsFocused() && (form.dirty || Boolean(previous)));
 
   const footers = {
     machine: null,
