@@ -15,6 +15,7 @@ test.use({
     args: [
       ...(launch?.args ?? []),
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       `--use-file-for-fake-video-capture=${video}`,
     ],
   },
